@@ -1,0 +1,46 @@
+create table orders (
+  id uuid primary key default new_id(),
+  -- What people say on the phone: K-2048.
+  number bigint generated always as identity (start with 1001) unique,
+  user_id uuid references users on delete set null,
+  member_id uuid references members on delete set null,
+  partner_id uuid not null references partners,
+  subtotal_paise int not null,
+  discount_paise int not null check (discount_paise >= 0),
+  delivery_paise int not null default 0 check (delivery_paise = 0),
+  total_paise int not null check (total_paise = subtotal_paise - discount_paise),
+  address text,
+  prescription_record_id uuid references records on delete set null,
+  status text not null default 'pending_payment' check (status in (
+    'pending_payment', 'placed', 'accepted', 'out_for_delivery', 'delivered', 'rejected', 'cancelled'
+  )),
+  charge_id uuid not null unique references charges,
+  created_at timestamptz not null
+);
+create index on orders (user_id, id);
+create index on orders (partner_id, id);
+create index on orders (member_id);
+create index on orders (prescription_record_id) where prescription_record_id is not null;
+
+create table order_items (
+  order_id uuid references orders,
+  position int,
+  medicine_id uuid not null references medicines,
+  qty int not null check (qty between 1 and 20),
+  monthly boolean not null,
+  mrp_paise int not null check (mrp_paise > 0),
+  discount_pct int not null check (discount_pct in (0, 20, 25)),
+  primary key (order_id, position)
+);
+
+create table order_events (
+  order_id uuid references orders,
+  id uuid default new_id(),
+  status text not null,
+  -- A role, or 'system'.
+  by_role text not null,
+  by_user_id uuid references users on delete set null,
+  reason text,
+  at timestamptz not null,
+  primary key (order_id, id)
+);

@@ -1,0 +1,16 @@
+import { sql } from '../database/sql.js';
+
+/** Takes a key, or waits for whoever is using it and gives what they stored. */
+export const claimKey = (tx, userId, { key, fingerprint, at }) =>
+  tx.one(sql`
+    insert into idempotency_keys (user_id, key, fingerprint, created_at)
+    values (${userId}, ${key}, ${fingerprint}, ${at})
+    on conflict (user_id, key) do update set created_at = excluded.created_at
+    returning fingerprint, result_id`);
+
+export const storeKeyResult = (tx, userId, { key }, resultId) =>
+  tx.run(sql`
+    update idempotency_keys set result_id = ${resultId} where user_id = ${userId} and key = ${key}`);
+
+export const deleteKeysBefore = (db, instant) =>
+  db.run(sql`delete from idempotency_keys where created_at < ${instant}`);

@@ -1,0 +1,11 @@
+import { openDatabase } from '../database/openDatabase.js';
+import { createKannelSms } from './kannelSms.js';
+import { systemClock } from './systemClock.js';
+
+/** The real adapters, from settings. */
+export const createServices = settings => ({
+  settings,
+  database: openDatabase(settings.databaseUrl, { poolSize: settings.databasePoolSize }),
+  clock: systemClock,
+  sms: createKannelSms(settings),
+});

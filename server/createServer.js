@@ -5,7 +5,7 @@ import Fastify from 'fastify';
 import { Problem } from '../rules/Problem.js';
 import { addRoute } from './http/addRoute.js';
 import { guardRoutes } from './http/guardRoutes.js';
-import { loggerOptions, logRequests } from './http/logging.js';
+import { loggerOptions, RequestLog } from './http/logging.js';
 import { describeRoutes } from './http/openApi.js';
 import { sendProblem } from './http/sendProblem.js';
 import { stampResponses } from './http/stampResponses.js';
@@ -22,7 +22,7 @@ export const createServer = async ({ logStream, ...services }) => {
   const { settings } = services;
   const server = Fastify({
     logger: loggerOptions(settings, logStream),
-    disableRequestLogging: true,
+    logController: new RequestLog(),
     genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
@@ -37,7 +37,6 @@ export const createServer = async ({ logStream, ...services }) => {
     sendProblem(new Problem('not_found'), request, reply)
   );
   validateStrictly(server);
-  logRequests(server);
   stampResponses(server, context);
   guardRoutes(server, context);
   await describeRoutes(server);

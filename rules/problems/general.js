@@ -44,6 +44,11 @@ export const generalProblems = {
     en: 'Something went wrong on our side. Try again.',
     hi: 'हमारी ओर से कुछ गड़बड़ हुई। फिर कोशिश करें।',
   },
+  offline: {
+    status: 503,
+    en: "You're offline. Try again when you are connected.",
+    hi: 'आप ऑफ़लाइन हैं। इंटरनेट आने पर फिर कोशिश करें।',
+  },
   unavailable: {
     status: 503,
     en: 'Kushal is not answering right now. Try again in a moment.',

@@ -1,3 +1,5 @@
+import { LogController } from 'fastify';
+
 /** An error's message may quote a row or a request, so only its kind and its place are logged. */
 const describeError = error => ({
   type: error.constructor.name,
@@ -17,9 +19,17 @@ export const loggerOptions = ({ logLevel }, stream) => ({
 });
 
 /** One line a request. It names the route's pattern, since an address can hold a search or a token. */
-export const logRequests = server =>
-  server.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
-    const ms = Math.round(reply.elapsedTime);
-    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms });
-    done();
-  });
+export class RequestLog extends LogController {
+  incomingRequest() {}
+
+  requestCompleted(err, { log, method, routeOptions }, { statusCode, elapsedTime }) {
+    const line = {
+      method,
+      route: routeOptions.url,
+      status: statusCode,
+      ms: Math.round(elapsedTime),
+    };
+    if (err) log.error({ ...line, err }, 'Reply failed');
+    else log.info(line);
+  }
+}

@@ -1,4 +1,5 @@
 /** The JSON Schema pieces that routes are described with. */
+import { MAX_REASON_LENGTH, MAX_SEARCH_LENGTH } from '../../rules/limits.js';
 import { PAGE_SIZE } from '../database/paging.js';
 
 export const string = { type: 'string' };
@@ -17,8 +18,8 @@ export const between = (minimum, maximum) => ({ type: 'number', minimum, maximum
 export const arrayOf = (items, limits) => ({ type: 'array', items, ...limits });
 
 export const cityId = text(50);
-export const reason = text(300);
-export const searchText = { type: 'string', maxLength: 100, format: 'text' };
+export const reason = text(MAX_REASON_LENGTH);
+export const searchText = { type: 'string', maxLength: MAX_SEARCH_LENGTH, format: 'text' };
 export const position = { lat: between(-90, 90), lon: between(-180, 180) };
 
 export const nullable = schema => ({

@@ -1,0 +1,2 @@
+export { colors, tones } from './colors';
+export { leafCorners, radii, readableColumn, shadows, spacing, TARGET } from './shapes';

@@ -1,0 +1,60 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { hi } from 'date-fns/locale/hi';
+
+import { describeProblem } from '../../rules/Problem';
+import { addDays, ageAt, indiaDate, indiaInstant } from '../../rules/time';
+import { formatRupees } from './formatRupees';
+
+const LOCALES = { en: enUS, hi };
+const NEARBY_DAYS = { yesterday: -1, today: 0, tomorrow: 1 };
+
+/** Values in a language's words. Every `when` is an instant or a plain date, shown in India time. */
+export const formattersFor = (i18n, language = i18n.language) => {
+  const t = i18n.getFixedT(language, 'common');
+  const options = { in: tz('+05:30'), locale: LOCALES[language] };
+  const as = pattern => when => format(new Date(when), pattern, options);
+
+  const time = as(t('patterns.time'));
+  const day = as('EEE d MMM');
+  const relativeDay = (when, now) => {
+    const isThatDay = name => addDays(indiaDate(now), NEARBY_DAYS[name]) === indiaDate(when);
+    const name = Object.keys(NEARBY_DAYS).find(isThatDay);
+    return name ? t(name) : day(when);
+  };
+  const memberName = ({ name }) => name ?? t('relations.self');
+
+  return {
+    rupees: formatRupees,
+    /** 10:30 am */
+    time,
+    /** 10:30 am, from minutes since midnight */
+    minuteOfDay: minute => time(indiaInstant('2000-01-01', minute)),
+    /** Fri 8 Jan */
+    day,
+    weekday: as('EEE'),
+    dayOfMonth: as('d'),
+    month: as('MMM'),
+    dayMonth: as('d MMM'),
+    date: as('d MMM yyyy'),
+    monthYear: as('MMMM yyyy'),
+    /** Tomorrow, or Fri 8 Jan */
+    relativeDay,
+    /** Tomorrow, 10:30 am */
+    moment: (when, now) => `${relativeDay(when, now)}, ${time(when)}`,
+    /** 4:05 */
+    duration: seconds => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
+    km: km => t('km', { km: km.toFixed(1) }),
+    phone: phone => phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2'),
+    memberName,
+    firstName: member =>
+      memberName(member)
+        .split(' ')
+        .find(word => /^[^.]{3,}$/.test(word)) ?? memberName(member),
+    /** Raghav Nadkar, 71 */
+    nameAndAge: (member, now) =>
+      member.dob ? `${memberName(member)}, ${ageAt(member.dob, now)}` : memberName(member),
+    problem: problem => describeProblem(problem, language) ?? problem.message,
+  };
+};

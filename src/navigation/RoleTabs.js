@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useUser } from '../hooks/useUser';
+import { PlacementContext } from '../widgets/frameContexts';
+import { TabBar } from '../widgets/TabBar';
+import { useIsTablet } from '../widgets/useIsTablet';
+import { flowsFor } from './flowsFor';
+
+const Tabs = createBottomTabNavigator();
+
+/** A tab that is not in front keeps its state, out of reach of the keyboard and screen readers. */
+const TabScene = ({ children }) => {
+  const isAboveTabBar = !useIsTablet();
+  return (
+    <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>
+      <PlacementContext value={{ isAboveTabBar }}>{children}</PlacementContext>
+    </View>
+  );
+};
+
+export const RoleTabs = () => {
+  const { t } = useTranslation();
+  const user = useUser();
+  const isTablet = useIsTablet();
+  const tabs = flowsFor(user)
+    .flatMap(flow => flow.tabs ?? [])
+    .filter(({ isFor }) => isFor?.(user) ?? true)
+    .map(tab => ({ ...tab, label: t(tab.labelKey) }));
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={tabs}
+          current={state.routeNames[state.index]}
+          isRail={isTablet}
+          onPress={navigation.navigate}
+        />
+      )}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+};

@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StatusBar } from 'react-native';
+
+import { useMeQuery } from '../api/account';
+import { colors } from '../globalStyles';
+import { useUser } from '../hooks/useUser';
+import { SCREENS } from '../screenNames';
+import { PlacementContext } from '../widgets/frameContexts';
+import { ConnectionProvider } from './ConnectionProvider';
+import { flowsFor } from './flowsFor';
+import { RoleTabs } from './RoleTabs';
+
+const Stack = createStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.bg },
+};
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const FIRST_SCREENS = [SCREENS.tabs, SCREENS.signIn];
+
+const withPlacement = ({ navigation, route, children }) => (
+  <PlacementContext
+    value={{ onBack: FIRST_SCREENS.includes(route.name) ? undefined : navigation.goBack }}
+  >
+    {children}
+  </PlacementContext>
+);
+
+/** The signed-in role's screens. Each person gets a new stack, so nothing of the last one's stays. */
+export const RootNavigator = () => {
+  const user = useUser();
+  useMeQuery(undefined, { skip: !user, selectFromResult: () => ({}) });
+  const screens = flowsFor(user).flatMap(flow => Object.entries(flow.screens ?? {}));
+
+  return (
+    <ConnectionProvider>
+      <StatusBar barStyle="dark-content" />
+      <NavigationContainer key={user?.id} theme={THEME} documentTitle={{ enabled: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={withPlacement}>
+          {user && <Stack.Screen name={SCREENS.tabs} component={RoleTabs} />}
+          {screens.map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ConnectionProvider>
+  );
+};

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useMembersQuery } from '../../api/members';
+import { radii, spacing } from '../../globalStyles';
+import { useCityChoice } from '../../hooks/useCityChoice';
+import { useUser } from '../../hooks/useUser';
+import { useFormat } from '../../localization/useFormat';
+import { AppFrame } from '../../widgets/AppFrame';
+import { Art } from '../../widgets/Art';
+import { CitySheet } from '../../widgets/CitySheet';
+import { Icon } from '../../widgets/Icon';
+import { PageScroll } from '../../widgets/PageScroll';
+import { Tap } from '../../widgets/Tap';
+import { Text } from '../../widgets/Text';
+import { Tiles } from './Tiles';
+
+const CityButton = ({ city, onPress }) => {
+  const { t } = useTranslation('home');
+  return (
+    <Tap
+      aria-label={city ? t('changeCity', { city: city.name }) : t('pickCity')}
+      pressedFill="primarySoft"
+      onPress={onPress}
+      style={styles.city}
+    >
+      <Art name="logo" width={32} style={styles.logo} />
+      <Text variant="h3" numberOfLines={1}>
+        {city?.name ?? t('pickCity')}
+      </Text>
+      <Icon name="down" size={20} color="primaryText" />
+    </Tap>
+  );
+};
+
+export const HomePage = ({ navigation }) => {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const user = useUser();
+  const cityChoice = useCityChoice();
+  // Fetched here, so that the family is at hand for every flow, offline too.
+  useMembersQuery();
+
+  return (
+    <AppFrame title={<CityButton city={cityChoice.city} onPress={cityChoice.open} />}>
+      <PageScroll contentStyle={styles.column}>
+        <Text variant="h1" role="heading" aria-level={1}>
+          {user.name ? t('greetingByName', { name: format.firstName(user) }) : t('greeting')}
+        </Text>
+        <Tiles onOpen={navigation.navigate} />
+      </PageScroll>
+      <CitySheet choice={cityChoice} />
+    </AppFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  city: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 2,
+    borderRadius: radii.control,
+  },
+  logo: { marginRight: 6 },
+  column: { gap: spacing.large, paddingVertical: spacing.large },
+});

@@ -1,0 +1,105 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { CODE } from '../../../rules/accounts';
+import { SECOND } from '../../../rules/time';
+import { useVerifyCodeMutation } from '../../api/account';
+import { signedIn } from '../../api/events';
+import { spacing } from '../../globalStyles';
+import { useFormat } from '../../localization/useFormat';
+import { AppFrame } from '../../widgets/AppFrame';
+import { Button } from '../../widgets/Button';
+import { CodeCells } from '../../widgets/CodeCells';
+import { Inline, Stack } from '../../widgets/Layout';
+import { Leaf } from '../../widgets/Leaf';
+import { Note } from '../../widgets/Note';
+import { PageScroll } from '../../widgets/PageScroll';
+import { ProblemCard } from '../../widgets/ProblemCard';
+import { Text } from '../../widgets/Text';
+import { useCodeRequest } from './useCodeRequest';
+
+const Resend = ({ phone, waitSeconds, onSent }) => {
+  const { t } = useTranslation('signIn');
+  const format = useFormat();
+  const { request, problem } = useCodeRequest();
+  const [wait, setWait] = useState(waitSeconds);
+
+  useEffect(() => {
+    const timer = setInterval(() => setWait(seconds => Math.max(0, seconds - 1)), SECOND);
+    return () => clearInterval(timer);
+  }, []);
+
+  const resend = async () => {
+    setWait((await request(phone)) ?? 0);
+    onSent();
+  };
+
+  if (wait > 0)
+    return <Note icon="waiting" text={t('code.wait', { time: format.duration(wait) })} />;
+  return (
+    <>
+      <ProblemCard problem={problem} />
+      <Button icon="retry" label={t('code.resend')} onPress={resend} />
+    </>
+  );
+};
+
+export const CodePage = ({ navigation, route: { params } }) => {
+  const { t } = useTranslation('signIn');
+  const format = useFormat();
+  const dispatch = useDispatch();
+  const [verifyCode, { error, isLoading, reset }] = useVerifyCodeMutation();
+  const [code, setCode] = useState('');
+  const isRefused = error?.status === 400;
+
+  const verify = async whole => {
+    const result = await verifyCode({ phone: params.phone, code: whole });
+    if (result.data) dispatch(signedIn(result.data));
+    if (result.error?.status === 400) setCode('');
+  };
+
+  const type = typed => {
+    setCode(typed);
+    if (typed.length === CODE.digits && !isLoading) verify(typed);
+  };
+
+  return (
+    <AppFrame isPlain>
+      <PageScroll contentStyle={styles.column}>
+        <Leaf icon="code" size={60} />
+        <Stack>
+          <Text variant="h1" role="heading" aria-level={1}>
+            {t('code.title')}
+          </Text>
+          <Inline>
+            <Text variant="bodyLarge" color="muted" grow>
+              {t('code.sentTo', { phone: format.phone(params.phone) })}
+            </Text>
+            <Button kind="link" label={t('change')} onPress={navigation.goBack} />
+          </Inline>
+        </Stack>
+        <CodeCells
+          label={t('code.label')}
+          value={code}
+          error={isRefused && format.problem(error)}
+          onChange={type}
+        />
+        <Resend {...params} onSent={reset} />
+        {!isRefused && <ProblemCard problem={error} />}
+        <Button
+          kind="filled"
+          label={t('code.verify')}
+          disabled={isLoading || code.length < CODE.digits}
+          onPress={() => verify(code)}
+        />
+        <Note icon="shield" text={t('code.warning')} />
+      </PageScroll>
+    </AppFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: { maxWidth: 440, gap: spacing.large },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { readMobile } from '../../../rules/typed';
+import { useFormat } from '../../localization/useFormat';
+import { Button } from '../../widgets/Button';
+import { Field } from '../../widgets/Field';
+import { Stack } from '../../widgets/Layout';
+import { Callout } from '../../widgets/Note';
+import { ProblemCard } from '../../widgets/ProblemCard';
+import { Text } from '../../widgets/Text';
+import { useForm } from '../../widgets/useForm';
+import { useCodeRequest } from './useCodeRequest';
+
+export const PhoneForm = ({ onSent }) => {
+  const { t } = useTranslation('signIn');
+  const format = useFormat();
+  const hasExpired = useSelector(({ session }) => session.expired);
+  const { request, problem } = useCodeRequest();
+  const form = useForm({ typed: '' }, ({ typed }) => ({
+    typed: !readMobile(typed) && format.problem({ code: 'bad_phone' }),
+  }));
+
+  const send = () =>
+    form.submit(async ({ typed }) => {
+      const phone = readMobile(typed);
+      const waitSeconds = await request(phone);
+      if (waitSeconds) onSent({ phone, waitSeconds });
+    });
+
+  return (
+    <Stack gap="large">
+      <Stack gap="tiny">
+        <Text variant="h1" role="heading" aria-level={1}>
+          {t('title')}
+        </Text>
+        <Text variant="bodyLarge" color="muted">
+          {t('intro')}
+        </Text>
+      </Stack>
+      {hasExpired && <Callout text={t('expired')} />}
+      <Field
+        label={t('mobile')}
+        leading="+91"
+        variant="h2"
+        inputMode="tel"
+        autoComplete="tel"
+        maxLength={24}
+        onSubmitEditing={send}
+        {...form.field('typed')}
+      />
+      <ProblemCard problem={problem} />
+      <Button kind="filled" label={t('send')} onPress={send} />
+    </Stack>
+  );
+};

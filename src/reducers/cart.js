@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const cart = createSlice({ name: 'cart', initialState: {}, reducers: {} });

@@ -1,0 +1,29 @@
+import { sessionEnded } from '../api/events';
+import { appLock } from './appLock';
+import { cart } from './cart';
+import { device } from './device';
+import { metrics } from './metrics';
+import { preferences } from './preferences';
+import { records } from './records';
+import { reminders } from './reminders';
+import { savedAnswers } from './savedAnswers';
+import { session } from './session';
+import { unsentMetrics } from './unsentMetrics';
+import { uploads } from './uploads';
+
+const wipedWithSession = ({ name, reducer }) => ({
+  name,
+  reducer: (state, action) => reducer(sessionEnded.match(action) ? undefined : state, action),
+});
+
+/** The slices kept on the phone, each sealed under its own name; `only` limits it to some fields. */
+export const STORED_SLICES = [
+  { ...session, only: ['user'] },
+  { ...device, only: ['syncedAt'] },
+  preferences,
+  reminders,
+  // These two hold work that the server does not have yet, so each decides what a 401 leaves.
+  uploads,
+  unsentMetrics,
+  ...[appLock, cart, metrics, records, savedAnswers].map(wipedWithSession),
+];

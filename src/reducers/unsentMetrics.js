@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const unsentMetrics = createSlice({ name: 'unsentMetrics', initialState: {}, reducers: {} });

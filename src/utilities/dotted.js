@@ -1,0 +1,2 @@
+/** "Jayanagar · 1.2 km", leaving out whatever is missing. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

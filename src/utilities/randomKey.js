@@ -1,0 +1,3 @@
+import { bytesToHex, randomBytes } from '@noble/ciphers/utils.js';
+
+export const randomKey = (byteCount = 16) => bytesToHex(randomBytes(byteCount));

@@ -1,0 +1,60 @@
+import { use } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, readableColumn, spacing } from '../globalStyles';
+import { PlacementContext } from './frameContexts';
+import { FrameHeader } from './FrameHeader';
+import { OfflineBar } from './OfflineBar';
+
+/**
+ * Every page: header, an optional `toolbar` under it, the offline bar, the content and a sticky
+ * `footer`, clear of the notch, the home bar and the keyboard. `isPlain` is for white pages.
+ */
+export const AppFrame = ({ toolbar, footer, isPlain, children, ...header }) => {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { isAboveTabBar } = use(PlacementContext);
+  const insets = {
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: isAboveTabBar ? 0 : bottom,
+  };
+
+  return (
+    <View style={[styles.page, insets]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <View style={!isPlain && styles.top}>
+          <FrameHeader isPlain={isPlain} {...header} />
+          {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        </View>
+        <OfflineBar />
+        <View style={[styles.page, !isPlain && styles.content]}>{children}</View>
+        {footer ? (
+          <View style={styles.bottom}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.surface },
+  top: { borderBottomWidth: 1, borderColor: colors.line },
+  toolbar: {
+    ...readableColumn,
+    gap: spacing.small,
+    paddingHorizontal: spacing.large,
+    paddingBottom: spacing.medium,
+  },
+  content: { backgroundColor: colors.bg },
+  bottom: { borderTopWidth: 1, borderColor: colors.line },
+  footer: {
+    ...readableColumn,
+    gap: spacing.small,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.medium,
+  },
+});

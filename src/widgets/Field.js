@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { colors, radii, spacing, TARGET } from '../globalStyles';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { Note } from './Note';
+import { Tap } from './Tap';
+import { Meta, Text, TextOr } from './Text';
+
+/** A control with its label above, and its error or hint below. */
+export const Labelled = ({ label, error, hint, grow, children }) => (
+  <Stack gap="tiny" grow={grow}>
+    <TextOr variant="meta" bold>
+      {label}
+    </TextOr>
+    {children}
+    {error ? <Note role="alert" icon="error" color="danger" text={error} /> : <Meta>{hint}</Meta>}
+  </Stack>
+);
+
+/** A text input. `leading` and `trailing` hold a prefix, a unit or a button; the rest is TextInput's. */
+export const Field = ({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  grow,
+  leading,
+  trailing,
+  variant = 'bodyLarge',
+  onChange,
+  onBlur,
+  ...input
+}) => {
+  const { fontFamily, fontSize } = useTheme().fonts[variant];
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Labelled label={isLabelHidden ? null : label} error={error} hint={hint} grow={grow}>
+      <View style={[fieldStyles.box, isFocused && fieldStyles.focused, error && fieldStyles.wrong]}>
+        <TextOr variant="bodyLarge" color="muted">
+          {leading}
+        </TextOr>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.primary}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={[
+            fieldStyles.input,
+            { fontFamily, fontSize },
+            input.multiline && fieldStyles.lines,
+          ]}
+          {...input}
+        />
+        <TextOr variant="bodyLarge" color="muted">
+          {trailing}
+        </TextOr>
+      </View>
+    </Labelled>
+  );
+};
+
+/** Looks like a Field, and opens a picker. */
+export const SelectField = ({ label, text, placeholder, icon = 'down', onPress, ...labelled }) => (
+  <Labelled label={label} {...labelled}>
+    <Tap
+      aria-label={`${label}, ${text || placeholder}`}
+      onPress={onPress}
+      style={[fieldStyles.box, labelled.error && fieldStyles.wrong]}
+    >
+      <Text variant="bodyLarge" color={text ? 'ink' : 'muted'} numberOfLines={1} grow>
+        {text || placeholder}
+      </Text>
+      <Icon name={icon} size={20} color="muted" />
+    </Tap>
+  </Labelled>
+);
+
+export const fieldStyles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    minHeight: 52,
+    paddingHorizontal: spacing.medium,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  focused: { paddingHorizontal: spacing.medium - 1, borderWidth: 2, borderColor: colors.primary },
+  wrong: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    width: 0,
+    minHeight: TARGET,
+    padding: 0,
+    color: colors.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  lines: { minHeight: 84, paddingVertical: spacing.medium, textAlignVertical: 'top' },
+});

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, shadows, spacing } from '../globalStyles';
+import { IconButton } from './IconButton';
+import { Inline } from './Layout';
+import { scrollBehaviour } from './PageScroll';
+import { Text } from './Text';
+import { useIsTablet } from './useIsTablet';
+
+/**
+ * A bottom sheet, or a dialog on a tablet, shown while mounted. Android's back button closes it.
+ * iOS shows a second sheet only if it is rendered inside the first.
+ */
+export const Sheet = ({ title, tag, footer, isList, onClose, children }) => {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isTablet && styles.centred, { paddingTop: top + spacing.huge }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => onClose()}
+        />
+        <View style={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
+          <Inline style={styles.head}>
+            <Inline grow>
+              <Text variant="h2" role="heading" aria-level={1}>
+                {title}
+              </Text>
+              {tag}
+            </Inline>
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
+          </Inline>
+          <ScrollView {...scrollBehaviour} contentContainerStyle={!isList && styles.body}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    ...shadows.raised,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialog: { marginBottom: spacing.huge, borderRadius: radii.sheet },
+  head: { padding: spacing.tiny, paddingLeft: spacing.large, backgroundColor: colors.strip },
+  body: { gap: spacing.medium, padding: spacing.large },
+  footer: {
+    gap: spacing.small,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.medium,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+});

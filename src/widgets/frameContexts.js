@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+
+/** `{ isOnline, isServerFailing, syncedAt, clockOffset, unsentCount, onRetry }` */
+export const ConnectionContext = createContext({ isOnline: true });
+
+/** Where the navigator put this page: `{ onBack?, isAboveTabBar? }`. */
+export const PlacementContext = createContext({});

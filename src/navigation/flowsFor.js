@@ -9,12 +9,14 @@ import { homeFlow } from '../pages/home/flow';
 import { legalFlow } from '../pages/legal/flow';
 import { medicinesFlow } from '../pages/medicines/flow';
 import { noticesFlow } from '../pages/notices/flow';
+import { ordersFlow } from '../pages/orders/flow';
 import { pharmacyFlow } from '../pages/pharmacy/flow';
 import { recordsFlow } from '../pages/records/flow';
 import { roomFlow } from '../pages/room/flow';
 import { scheduleFlow } from '../pages/schedule/flow';
 import { settingsFlow } from '../pages/settings/flow';
 import { signInFlow } from '../pages/signIn/flow';
+import { stockFlow } from '../pages/stock/flow';
 import { teleconsultFlow } from '../pages/teleconsult/flow';
 import { walletFlow } from '../pages/wallet/flow';
 import { weatherFlow } from '../pages/weather/flow';
@@ -34,6 +36,7 @@ const FLOWS = {
     recordsFlow,
     walletFlow,
     medicinesFlow,
+    ordersFlow,
     bookingFlow,
     teleconsultFlow,
     roomFlow,
@@ -42,7 +45,7 @@ const FLOWS = {
     noticesFlow,
     ...EVERYONE,
   ],
-  pharmacy: [pharmacyFlow, ...STAFF],
+  pharmacy: [pharmacyFlow, stockFlow, ...STAFF],
   partner: [deskFlow, scheduleFlow, ...STAFF],
   doctor: [doctorConsoleFlow, scheduleFlow, roomFlow, ...STAFF],
   concierge: [conciergeFlow, ...STAFF],

@@ -31,3 +31,16 @@ export const NOTICE_KINDS = {
 
 /** How a muted pair is written in a User's `muted`. */
 export const muteKey = (topic, channel) => `${topic}:${channel}`;
+
+/** Each topic's channels, in the order in which Settings shows them. */
+export const TOPIC_CHANNELS = Object.values(NOTICE_KINDS).reduce(
+  (all, { topic, channels }) => ({
+    ...all,
+    [topic]: [...new Set([...(all[topic] ?? []), ...channels])],
+  }),
+  {}
+);
+
+export const MUTE_KEYS = Object.entries(TOPIC_CHANNELS).flatMap(([topic, channels]) =>
+  channels.map(channel => muteKey(topic, channel))
+);

@@ -26,3 +26,8 @@ export const readRupees = text => {
   const [, rupees, paise = ''] = withLatinDigits(text).trim().match(RUPEES) ?? [];
   return rupees ? Number(rupees.replace(/,/g, '') + paise.padEnd(2, '0')) : null;
 };
+
+export const readEmail = text => {
+  const bare = text.trim().toLowerCase();
+  return /^[\w.!#$%&'*+/=?^{|}~-]+@[a-z0-9-]+(\.[a-z0-9-]+)+$/.test(bare) ? bare : null;
+};

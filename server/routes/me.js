@@ -1,5 +1,6 @@
 import { LANGUAGES, MAX_NAME_LENGTH, ROLES } from '../../rules/accounts.js';
-import { changes, cityId, oneOf, text } from '../http/schemas.js';
+import { MUTE_KEYS } from '../../rules/notices.js';
+import { arrayOf, changes, cityId, oneOf, text } from '../http/schemas.js';
 import { editProfile } from '../operations/accounts/editProfile.js';
 import { findUser } from '../queries/users.js';
 import { user } from './shapes/user.js';
@@ -16,13 +17,14 @@ export const routes = [
   {
     method: 'PATCH',
     url: '/me',
-    summary: 'Change name, city or language',
+    summary: 'Change name, city, language or muted notices',
     roles: ROLES,
     body: changes({
       name: text(MAX_NAME_LENGTH),
       cityId,
       locatedCityId: cityId,
       language: oneOf(LANGUAGES),
+      muted: arrayOf(oneOf(MUTE_KEYS), { maxItems: MUTE_KEYS.length }),
     }),
     response: user,
     handle: (context, { caller, body }) => editProfile(context, caller, body),

@@ -1,5 +1,6 @@
 import { openDatabase } from '../database/openDatabase.js';
 import { createKannelSms } from './kannelSms.js';
+import { createSmtpMail } from './smtpMail.js';
 import { systemClock } from './systemClock.js';
 
 /** The real adapters, from settings. */
@@ -8,4 +9,5 @@ export const createServices = settings => ({
   database: openDatabase(settings.databaseUrl, { poolSize: settings.databasePoolSize }),
   clock: systemClock,
   sms: createKannelSms(settings),
+  mail: createSmtpMail(settings),
 });

@@ -9,10 +9,10 @@ const isLive = (code, now) =>
   code && !code.used && code.tries < CODE.tries && now - code.createdAt < CODE.lifetime;
 
 /** Spends the recipient's newest code, and runs `reward(tx)` in the same transaction. */
-export const redeemCode = async ({ database, clock, settings }, { recipient, code }, reward) => {
+export const redeemCode = async ({ database, clock, settings }, { code, ...claim }, reward) => {
   const { recipientHash, codeHash } = hashesOf(
     settings,
-    recipient,
+    claim,
     withLatinDigits(code).replace(/\s/g, '')
   );
 

@@ -8,9 +8,9 @@ import { countCodesSince, deleteCode, insertCode, lockNewestCode } from '../../q
 import { sign } from '../../secrets.js';
 
 /** Keyed, because six digits or ten are quickly found from a plain hash. */
-export const hashesOf = (settings, recipient, code) => ({
+export const hashesOf = (settings, { recipient, about = '' }, code) => ({
   recipientHash: sign(settings, 'code recipient', recipient),
-  codeHash: sign(settings, 'code', `${recipient} ${code}`),
+  codeHash: sign(settings, 'code', `${recipient} ${about} ${code}`),
 });
 
 const assertWithinLimits = async (tx, hashes, now) => {
@@ -31,10 +31,10 @@ const assertWithinLimits = async (tx, hashes, now) => {
  * Makes a one-time code for `recipient`, asked for from `address`, and hands it to `deliver`.
  * It is delivered here and not by a job, so that it is never stored and a failure can be shown.
  */
-export const sendCode = async ({ database, clock, settings }, { recipient, address, deliver }) => {
+export const sendCode = async ({ database, clock, settings }, { address, deliver, ...claim }) => {
   const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
   const addressHash = sign(settings, 'code address', address);
-  const hashes = { ...hashesOf(settings, recipient, code), addressHash };
+  const hashes = { ...hashesOf(settings, claim, code), addressHash };
 
   const id = await database.transaction(async tx => {
     await assertWithinLimits(tx, hashes, clock.now());

@@ -48,7 +48,6 @@ export const SCREENS = {
   attachDocument: 'AttachDocument', // { appointmentId, type }, for staff
   sharedRecords: 'SharedRecords',
 
-  profile: 'Profile',
   email: 'Email',
   notificationChoices: 'NotificationChoices',
   support: 'Support',

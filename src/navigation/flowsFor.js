@@ -14,7 +14,7 @@ import { pharmacyFlow } from '../pages/pharmacy/flow';
 import { recordsFlow } from '../pages/records/flow';
 import { roomFlow } from '../pages/room/flow';
 import { scheduleFlow } from '../pages/schedule/flow';
-import { settingsFlow } from '../pages/settings/flow';
+import { patientSettingsFlow, settingsFlow } from '../pages/settings/flow';
 import { signInFlow } from '../pages/signIn/flow';
 import { stockFlow } from '../pages/stock/flow';
 import { teleconsultFlow } from '../pages/teleconsult/flow';
@@ -43,6 +43,7 @@ const FLOWS = {
     calculatorsFlow,
     weatherFlow,
     noticesFlow,
+    patientSettingsFlow,
     ...EVERYONE,
   ],
   pharmacy: [pharmacyFlow, stockFlow, ...STAFF],

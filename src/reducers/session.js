@@ -1,9 +1,7 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
-import { accountApi } from '../api/account';
+import { userArrived } from '../api/account';
 import { sessionEnded, signedIn } from '../api/events';
-
-const { editMe, me } = accountApi.endpoints;
 
 /** Who is signed in. The token is never persisted with it: it lives in the secure store. */
 export const session = createSlice({
@@ -14,7 +12,7 @@ export const session = createSlice({
     builder
       .addCase(signedIn, (state, { payload }) => ({ ...payload, expired: false }))
       .addCase(sessionEnded, (state, { payload }) => ({ token: null, user: null, ...payload }))
-      .addMatcher(isAnyOf(me.matchFulfilled, editMe.matchFulfilled), (state, { payload }) => {
+      .addMatcher(userArrived, (state, { payload }) => {
         state.user = payload;
       }),
 });

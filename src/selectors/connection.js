@@ -1,10 +1,13 @@
+export const selectUnsentCount = () => 0;
+
 /** The time of the last sync shows only offline, so that an answer does not redraw every header. */
-export const selectConnection = ({
-  device: { isOnline, isServerFailing, syncedAt, clockOffset },
-}) => ({
-  isOnline,
-  isServerFailing,
-  clockOffset,
-  syncedAt: isOnline ? null : syncedAt,
-  unsentCount: 0,
-});
+export const selectConnection = state => {
+  const { isOnline, isServerFailing, syncedAt, clockOffset } = state.device;
+  return {
+    isOnline,
+    isServerFailing,
+    clockOffset,
+    syncedAt: isOnline ? null : syncedAt,
+    unsentCount: selectUnsentCount(state),
+  };
+};

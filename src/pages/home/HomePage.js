@@ -6,6 +6,7 @@ import { radii, spacing } from '../../globalStyles';
 import { useCityChoice } from '../../hooks/useCityChoice';
 import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../localization/useFormat';
+import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Art } from '../../widgets/Art';
 import { CitySheet } from '../../widgets/CitySheet';
@@ -13,6 +14,7 @@ import { Icon } from '../../widgets/Icon';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Tap } from '../../widgets/Tap';
 import { Text } from '../../widgets/Text';
+import { NoticesBell } from './NoticesBell';
 import { Tiles } from './Tiles';
 
 const CityButton = ({ city, onPress }) => {
@@ -42,7 +44,10 @@ export const HomePage = ({ navigation }) => {
   useMembersQuery();
 
   return (
-    <AppFrame title={<CityButton city={cityChoice.city} onPress={cityChoice.open} />}>
+    <AppFrame
+      title={<CityButton city={cityChoice.city} onPress={cityChoice.open} />}
+      actions={<NoticesBell onPress={() => navigation.navigate(SCREENS.notices)} />}
+    >
       <PageScroll contentStyle={styles.column}>
         <Text variant="h1" role="heading" aria-level={1}>
           {user.name ? t('greetingByName', { name: format.firstName(user) }) : t('greeting')}

@@ -1,1 +1,4 @@
-export const noticesFlow = {};
+import { SCREENS } from '../../screenNames';
+import { NoticesPage } from './NoticesPage';
+
+export const noticesFlow = { screens: { [SCREENS.notices]: NoticesPage } };

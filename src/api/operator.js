@@ -1,0 +1,5 @@
+import { api, keptOffline } from './api';
+
+export const { useOperatorQuery } = api.injectEndpoints({
+  endpoints: build => ({ operator: build.query({ query: () => '/operator', ...keptOffline }) }),
+});

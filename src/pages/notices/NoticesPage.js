@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNoticesInfiniteQuery, useReadNoticesMutation } from '../../api/notices';
+import { useNow } from '../../hooks/useNow';
+import { SCREENS } from '../../screenNames';
+import { AppFrame } from '../../widgets/AppFrame';
+import { EmptyState } from '../../widgets/EmptyState';
+import { PagedList, useItems } from '../../widgets/PagedList';
+import { NoticeCard } from './NoticeCard';
+
+/** Marks what is shown as read, and gives the ids that were new, which stay marked for this visit. */
+const useNewIds = notices => {
+  const [readNotices] = useReadNoticesMutation();
+  const [newIds, setNewIds] = useState([]);
+
+  useEffect(() => {
+    const arrived = notices?.filter(({ id, read }) => !read && !newIds.includes(id)) ?? [];
+    if (arrived.length === 0) return;
+    setNewIds([...newIds, ...arrived.map(({ id }) => id)]);
+    readNotices({ upToId: arrived[0].id });
+  }, [notices, newIds, readNotices]);
+
+  return newIds;
+};
+
+export const NoticesPage = ({ navigation }) => {
+  const { t } = useTranslation('notices');
+  const now = useNow();
+  const query = useNoticesInfiniteQuery();
+  const newIds = useNewIds(useItems(query));
+
+  const open = ({ recordId, orderId, appointmentId }) => {
+    if (recordId) return navigation.navigate(SCREENS.record, { recordId });
+    if (orderId) return navigation.navigate(SCREENS.order, { orderId });
+    if (appointmentId) return navigation.navigate(SCREENS.appointment, { appointmentId });
+    return navigation.navigate(SCREENS.support);
+  };
+
+  return (
+    <AppFrame title={t('title')}>
+      <PagedList
+        query={query}
+        empty={<EmptyState icon="notices" title={t('empty.title')} text={t('empty.text')} />}
+        renderItem={notice => (
+          <NoticeCard
+            notice={notice}
+            now={now}
+            isNew={newIds.includes(notice.id)}
+            onPress={() => open(notice.details)}
+          />
+        )}
+      />
+    </AppFrame>
+  );
+};

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CODE, MAX_EMAIL_LENGTH } from '../../../rules/accounts';
+import { readEmail } from '../../../rules/typed';
+import {
+  useConfirmEmailMutation,
+  useForgetEmailMutation,
+  useSendEmailCodeMutation,
+} from '../../api/account';
+import { useUser } from '../../hooks/useUser';
+import { useFormat } from '../../localization/useFormat';
+import { AppFrame } from '../../widgets/AppFrame';
+import { Button } from '../../widgets/Button';
+import { Card } from '../../widgets/Card';
+import { CodeCells } from '../../widgets/CodeCells';
+import { Field } from '../../widgets/Field';
+import { Callout } from '../../widgets/Note';
+import { PageScroll } from '../../widgets/PageScroll';
+import { ProblemCard } from '../../widgets/ProblemCard';
+import { Sheet } from '../../widgets/Sheet';
+import { Text } from '../../widgets/Text';
+import { useForm } from '../../widgets/useForm';
+
+const CodeSheet = ({ email, onConfirmed, onClose }) => {
+  const { t } = useTranslation('settings', { keyPrefix: 'email' });
+  const [confirmEmail, { error }] = useConfirmEmailMutation();
+  const [code, setCode] = useState('');
+
+  const type = async typed => {
+    setCode(typed);
+    if (typed.length < CODE.digits) return;
+    if ((await confirmEmail({ email, code: typed })).data) onConfirmed();
+    else setCode('');
+  };
+
+  return (
+    <Sheet title={t('enterCode')} onClose={onClose}>
+      <Text>{t('sentTo', { email })}</Text>
+      <CodeCells label={t('enterCode')} value={code} onChange={type} />
+      <ProblemCard problem={error} />
+    </Sheet>
+  );
+};
+
+export const EmailPage = () => {
+  const { t } = useTranslation('settings');
+  const format = useFormat();
+  const { email } = useUser();
+  const [sendCode, sending] = useSendEmailCodeMutation();
+  const [forgetEmail, forgetting] = useForgetEmailMutation();
+  const form = useForm({ typed: '' }, ({ typed }) => ({
+    typed: !readEmail(typed) && format.problem({ code: 'bad_email' }),
+  }));
+
+  const send = () => form.submit(({ typed }) => sendCode({ email: readEmail(typed) }));
+  const finish = () => {
+    sending.reset();
+    form.reset();
+  };
+
+  return (
+    <AppFrame
+      title={t('email.title')}
+      footer={<Button kind="filled" label={t('email.send')} onPress={send} />}
+    >
+      <PageScroll>
+        {email && (
+          <Callout tone="success" icon="success" title={t('email.confirmed')} text={email}>
+            <Button kind="quiet" label={t('remove')} onPress={forgetEmail} />
+          </Callout>
+        )}
+        <Card>
+          <Field
+            label={t(email ? 'email.another' : 'email.address')}
+            hint={t('email.why')}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            maxLength={MAX_EMAIL_LENGTH}
+            onSubmitEditing={send}
+            {...form.field('typed')}
+          />
+        </Card>
+        <ProblemCard problem={sending.error ?? forgetting.error} />
+      </PageScroll>
+      {sending.isSuccess && (
+        <CodeSheet
+          email={sending.originalArgs.email}
+          onConfirmed={finish}
+          onClose={sending.reset}
+        />
+      )}
+    </AppFrame>
+  );
+};

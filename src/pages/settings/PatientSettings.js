@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOperatorQuery } from '../../api/operator';
+import { useCityChoice } from '../../hooks/useCityChoice';
+import { SCREENS } from '../../screenNames';
+import { Card } from '../../widgets/Card';
+import { CitySheet } from '../../widgets/CitySheet';
+import { Row } from '../../widgets/Row';
+import { StatusTag } from '../../widgets/StatusTag';
+
+export const PatientSettings = ({ user, onOpen }) => {
+  const { t } = useTranslation('settings');
+  const cityChoice = useCityChoice();
+  const { data: operator } = useOperatorQuery();
+
+  return (
+    <>
+      <Card isList title={t('account')}>
+        <Row icon="family" title={t('family')} onPress={() => onOpen(SCREENS.family)} />
+        <Row
+          icon="place"
+          title={t('yourCity')}
+          trailing={cityChoice.city?.name}
+          onPress={cityChoice.open}
+        />
+        <Row icon="home" title={t('addresses')} onPress={() => onOpen(SCREENS.addresses)} />
+        {(operator?.sendsMail || user.email) && (
+          <Row
+            icon="email"
+            title={t('email.title')}
+            subtitle={user.email ?? t('email.optional')}
+            onPress={() => onOpen(SCREENS.email)}
+          />
+        )}
+        <Row
+          icon="notices"
+          title={t('notifications.title')}
+          onPress={() => onOpen(SCREENS.notificationChoices)}
+        />
+      </Card>
+      <Card isList title={t('privacy')}>
+        <Row
+          icon="delete"
+          title={t('deletion.title')}
+          trailing={
+            user.deletionRequestedAt && <StatusTag tone="warn" label={t('deletion.requested')} />
+          }
+          onPress={() => onOpen(SCREENS.deletion)}
+        />
+      </Card>
+      <CitySheet choice={cityChoice} />
+    </>
+  );
+};

@@ -8,7 +8,7 @@ create table charges (
   status text not null default 'pending' check (status in ('pending', 'paid', 'lapsed')),
   link_id text unique,
   pay_url text,
-  -- The processor's id.
+  -- The processor's id. On a lapsed charge it is money that came late, and is refunded.
   payment_id text unique,
   expires_at timestamptz not null,
   next_check_at timestamptz,
@@ -24,8 +24,13 @@ create table refunds (
   amount_paise int not null check (amount_paise > 0),
   status text not null default 'requested' check (status in ('requested', 'processed', 'failed')),
   processor_refund_id text,
+  -- Part of the idempotency key: the operator's retry of a failed refund starts the next round.
+  round int not null default 1,
   attempts int not null default 0,
   next_attempt_at timestamptz,
+  -- A refusal before this is taken for a passing one, such as a low balance.
+  give_up_at timestamptz,
+  ended_at timestamptz,
   created_at timestamptz not null,
   unique (charge_id, destination)
 );

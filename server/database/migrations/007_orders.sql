@@ -15,11 +15,19 @@ create table orders (
     'pending_payment', 'placed', 'accepted', 'out_for_delivery', 'delivered', 'rejected', 'cancelled'
   )),
   charge_id uuid not null unique references charges,
+  -- A pharmacy sees only orders that were placed.
+  placed_at timestamptz,
+  -- Set on delivery, if a line is monthly.
+  refill_at timestamptz,
+  refill_noticed boolean not null default false,
   created_at timestamptz not null
 );
 create index on orders (user_id, id);
-create index on orders (partner_id, id);
-create index on orders (member_id);
+create index on orders (partner_id, id) where placed_at is not null;
+create index on orders (partner_id, status, id) where placed_at is not null;
+create index on orders (member_id, id);
+create index on orders (placed_at) where status = 'placed';
+create index on orders (refill_at) where refill_at is not null and not refill_noticed;
 create index on orders (prescription_record_id) where prescription_record_id is not null;
 
 create table order_items (

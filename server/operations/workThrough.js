@@ -1,0 +1,14 @@
+const BATCH_SIZE = 8;
+
+/**
+ * Claims rows a batch at a time and works on each, until none is due. A failure is logged, spares
+ * the rest of its batch and ends the run, so that a service in trouble is not pressed.
+ */
+export const workThrough = async ({ log }, claim, work) => {
+  for (;;) {
+    const rows = await claim(BATCH_SIZE);
+    const failures = (await Promise.allSettled(rows.map(work))).filter(each => 'reason' in each);
+    failures.forEach(({ reason }) => log.warn({ err: reason }, 'A row will be tried again'));
+    if (rows.length === 0 || failures.length > 0) return;
+  }
+};

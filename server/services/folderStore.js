@@ -1,0 +1,24 @@
+import { mkdirSync } from 'node:fs';
+import { access, mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+/** Files in a folder, spread over subfolders by the first two characters of their names. */
+export const createFolderStore = ({ filesDir }) => {
+  mkdirSync(filesDir, { recursive: true, mode: 0o700 });
+
+  // A folder that has gone, as when its disk is not mounted, is a fault and not an empty store.
+  const pathOf = async name => {
+    await access(filesDir);
+    return join(filesDir, name.slice(0, 2), name);
+  };
+
+  return {
+    put: async (name, { content }) => {
+      const path = await pathOf(name);
+      await mkdir(dirname(path), { recursive: true });
+      await writeFile(path, content, { mode: 0o600, flush: true });
+    },
+    get: async name => (await open(await pathOf(name))).createReadStream(),
+    remove: async name => rm(await pathOf(name), { force: true }),
+  };
+};

@@ -1,0 +1,115 @@
+import { ROLES } from '../../../../rules/accounts.js';
+import { after, DAY } from '../../../../rules/time.js';
+import { insertRow } from '../../../support/make.js';
+import { makeRecord, makeShare, upload, uploadForm } from '../../../support/makeRecords.js';
+
+const STAFF = ['doctor', 'partner', 'concierge'];
+
+const visitOf = async ({ patient, doctorProfile, concierge }, world) => {
+  const start = after(world.clock.now(), DAY);
+  const visit = await insertRow(world, 'appointments', {
+    userId: patient.id,
+    memberId: patient.memberId,
+    kind: 'doctor',
+    mode: 'in_person',
+    start,
+    endsAt: start,
+    doctorId: doctorProfile.id,
+    partnerId: doctorProfile.partnerId,
+    listedPaise: 0,
+    pricePaise: 0,
+    createdAt: start,
+  });
+  await insertRow(world, 'conciergeTasks', {
+    appointmentId: visit.id,
+    type: 'registration',
+    agentId: concierge.id,
+  });
+  return visit;
+};
+
+const ownRecord = async ({ patient }, role, world) => ({
+  owned: true,
+  params: await makeRecord(world, patient),
+});
+
+const sentDocument = async (cast, role, world) => {
+  const { id } = await visitOf(cast, world);
+  const params = await upload(cast[role], `/appointments/${id}/documents`, { type: 'bill' });
+  return { owned: true, params };
+};
+
+const openable = (cast, role, world) =>
+  (role === 'patient' ? ownRecord : sentDocument)(cast, role, world);
+
+const shareOf = async ({ patient, doctorProfile }, world) =>
+  makeShare(patient, await makeRecord(world, patient), doctorProfile);
+
+const listed = async ({ patient }, role, world) => ({
+  lists: (await makeRecord(world, patient)).id,
+});
+
+export const rules = [
+  {
+    route: 'POST /records',
+    roles: ['patient'],
+    request: async ({ patient: { memberId } }) => ({
+      owned: true,
+      ...(await uploadForm({ memberId })),
+    }),
+  },
+  { route: 'GET /records', roles: ['patient'], request: listed },
+  { route: 'GET /records/changes', roles: ['patient'], request: listed },
+  { route: 'GET /records/:id', roles: ROLES, request: openable },
+  { route: 'GET /records/:id/link', roles: ROLES, request: openable },
+  { route: 'GET /records/:id/reads', roles: ['patient'], request: ownRecord },
+  { route: 'DELETE /records/:id', roles: ['patient'], request: ownRecord },
+  {
+    route: 'PATCH /records/:id',
+    roles: ['patient'],
+    request: async (...call) => ({ ...(await ownRecord(...call)), body: { title: 'ECG' } }),
+  },
+  { route: 'GET /files', roles: 'anyone' },
+  { route: 'GET /me/doctors', roles: ['patient'] },
+  {
+    route: 'POST /shares',
+    roles: ['patient'],
+    request: async ({ patient, doctorProfile }, role, world) => ({
+      owned: true,
+      body: { recordId: (await makeRecord(world, patient)).id, doctorId: doctorProfile.id },
+    }),
+  },
+  {
+    route: 'GET /shares',
+    roles: ['patient', 'doctor'],
+    request: async (cast, role, world) => ({ lists: (await shareOf(cast, world)).id }),
+  },
+  {
+    route: 'DELETE /shares/:id',
+    roles: ['patient'],
+    request: async (cast, role, world) => ({ owned: true, params: await shareOf(cast, world) }),
+  },
+  {
+    route: 'POST /appointments/:id/documents',
+    roles: STAFF,
+    request: async (cast, role, world) => ({
+      owned: true,
+      params: await visitOf(cast, world),
+      ...(await uploadForm({ type: 'bill' })),
+    }),
+  },
+  {
+    route: 'GET /appointments/:id/documents',
+    roles: STAFF,
+    request: async (cast, role, world) => ({ owned: true, params: await visitOf(cast, world) }),
+  },
+  { route: 'DELETE /documents/:id', roles: STAFF, request: sentDocument },
+  {
+    route: 'DELETE /members/:id',
+    roles: ['patient'],
+    request: async ({ patient }) => ({
+      owned: true,
+      params: await patient.post('/members', { name: 'Diya', relation: 'child' }),
+    }),
+  },
+];

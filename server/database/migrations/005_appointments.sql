@@ -33,9 +33,11 @@ create unique index one_live_appointment_a_slot on appointments (slot_id) where 
 create unique index on appointments (charge_id) where charge_id is not null;
 create index on appointments (slot_id);
 create index on appointments (user_id, start);
-create index on appointments (member_id);
-create index on appointments (partner_id, start);
-create index on appointments (doctor_id, start);
+create index on appointments (member_id, ends_at);
+create index on appointments (partner_id, start, id);
+create index on appointments (doctor_id, start, id);
+create index on appointments (partner_id, start, id) where status in ('booked', 'confirmed');
+create index on appointments (doctor_id, start, id) where status in ('booked', 'confirmed');
 
 create table appointment_events (
   appointment_id uuid references appointments,
@@ -45,9 +47,12 @@ create table appointment_events (
   by_role text not null,
   by_user_id uuid references users on delete set null,
   reason text,
+  -- Set when the event is a reschedule.
+  previous_start timestamptz,
   at timestamptz not null,
   primary key (appointment_id, id)
 );
+create index on appointment_events (by_user_id);
 
 create table concierge_tasks (
   id uuid primary key default new_id(),
@@ -59,6 +64,42 @@ create table concierge_tasks (
   unique (appointment_id, type)
 );
 create index on concierge_tasks (agent_id) where status = 'open';
+create index on concierge_tasks (agent_id, appointment_id) where status = 'done';
+
+-- An agent's open tasks are the sum of their rows here. A writer takes any row that nobody else
+-- holds, or adds one, so the count is exact, quick to read, and never makes a booking wait.
+create table concierge_loads (
+  id bigint generated always as identity primary key,
+  agent_id uuid not null,
+  open_tasks int not null
+) with (fillfactor = 20);
+create index on concierge_loads (agent_id);
+
+create function count_open_tasks() returns trigger language plpgsql as $$
+declare
+  change record;
+begin
+  for change in
+    select agent_id, count(*) * tg_argv[0]::int as tasks from changed
+    where status = 'open' and agent_id is not null group by agent_id
+  loop
+    update concierge_loads set open_tasks = open_tasks + change.tasks where id = (
+      select id from concierge_loads where agent_id = change.agent_id limit 1 for update skip locked);
+    if not found then
+      insert into concierge_loads (agent_id, open_tasks) values (change.agent_id, change.tasks);
+    end if;
+  end loop;
+  return null;
+end $$;
+
+create trigger count_added after insert on concierge_tasks
+  referencing new table as changed execute function count_open_tasks('1');
+create trigger count_removed after delete on concierge_tasks
+  referencing old table as changed execute function count_open_tasks('-1');
+create trigger count_before_change after update on concierge_tasks
+  referencing old table as changed execute function count_open_tasks('-1');
+create trigger count_after_change after update on concierge_tasks
+  referencing new table as changed execute function count_open_tasks('1');
 
 create table reminders (
   id uuid primary key default new_id(),
@@ -68,3 +109,14 @@ create table reminders (
 );
 create index on reminders (appointment_id);
 create index on reminders (send_at) where not sent;
+
+-- The tests that can be booked, at the discount that applies once every offer switch is counted.
+create view lab_offers as
+select price.test_id, price.partner_id, price.mrp_paise, switches.offer,
+  case when switches.offer then price.discount_pct else 0 end as discount_pct,
+  lab.name as partner_name, lab.city_id, lab.address, lab.locality, lab.lat, lab.lon
+from lab_prices price
+join lab_tests test on test.id = price.test_id
+join partners lab on lab.id = price.partner_id
+cross join lateral (select price.offer and test.offer and lab.offer as offer) switches
+where price.available and lab.type = 'lab' and lab.active and lab.accredited;

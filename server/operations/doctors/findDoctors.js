@@ -1,0 +1,56 @@
+import { distanceKm } from '../../../rules/distance.js';
+import { cashbackFor } from '../../../rules/pricing.js';
+import { found } from '../../../rules/Problem.js';
+import {
+  findDoctorProfile,
+  listDoctorProfiles,
+  listSpecialties,
+} from '../../queries/doctorSearch.js';
+import { findOrigin } from '../findOrigin.js';
+
+/** People type "Dr." before a name, and "cardiologist" for Cardiology. */
+const wordsOf = (text = '') =>
+  (text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [])
+    .filter(word => word !== 'dr' && word !== 'doctor')
+    .map(word => word.replace(/(?<=.{4})(ist|ician)s?$/, ''));
+
+/** Teleconsults cover every city, and visits default to the caller's. */
+const cityToSearch = (caller, { mode, cityId }) => {
+  if (mode === 'tele') return undefined;
+  return mode ? (cityId ?? caller.cityId) : cityId;
+};
+
+const described = ({ partner, ...doctor }, origin) => ({
+  ...doctor,
+  partner,
+  cashbackPaise: cashbackFor({ feePaise: doctor.feePaise, offer: partner?.offer }),
+  distanceKm: partner && origin ? distanceKm(origin, partner) : null,
+});
+
+export const searchDoctors = async ({ database, clock }, caller, query) => {
+  const origin = await findOrigin(database, { cityId: caller.cityId, ...query });
+  const { items, next } = await listDoctorProfiles(
+    database,
+    {
+      ...query,
+      origin,
+      cityId: cityToSearch(caller, query),
+      specialty: query.specialty?.trim(),
+      words: wordsOf(query.q),
+    },
+    clock.now()
+  );
+  return {
+    items: items.map(doctor => described(doctor, origin)),
+    next,
+    distanceFrom: origin?.kind,
+  };
+};
+
+export const readDoctor = async ({ database, clock }, id) =>
+  described(found(await findDoctorProfile(database, id, clock.now())));
+
+export const searchSpecialties = async ({ database }, caller, query) => ({
+  items: await listSpecialties(database, { ...query, cityId: cityToSearch(caller, query) }),
+  next: null,
+});

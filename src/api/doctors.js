@@ -1,0 +1,14 @@
+import { api, pagesOf } from './api';
+
+export const { useDoctorQuery, useDoctorsInfiniteQuery, useSpecialtiesQuery } = api.injectEndpoints(
+  {
+    endpoints: build => ({
+      doctors: build.infiniteQuery({ ...pagesOf('/doctors'), providesTags: ['Doctors'] }),
+      doctor: build.query({ query: id => `/doctors/${id}`, providesTags: ['Doctors'] }),
+      specialties: build.query({
+        query: params => ({ url: '/specialties', params }),
+        transformResponse: ({ items }) => items,
+      }),
+    }),
+  }
+);

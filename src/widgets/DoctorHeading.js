@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { indiaDate } from '../../rules/time';
+import { dotted } from '../utilities/dotted';
+import { Inline, Stack } from './Layout';
+import { InitialsLeaf } from './Leaf';
+import { Meta, Text } from './Text';
+
+/** Who a doctor is: name, training, years in practice and registration. */
+export const DoctorHeading = ({ doctor, now }) => {
+  const { t } = useTranslation('booking', { keyPrefix: 'doctor' });
+  const { name, specialty, qualifications, practisingSince, registrationNo } = doctor;
+  const years = practisingSince && indiaDate(now).slice(0, 4) - practisingSince;
+
+  return (
+    <Inline gap="medium">
+      <InitialsLeaf name={name} size={60} />
+      <Stack grow>
+        <Text variant="h3" role="heading" aria-level={2}>
+          {name}
+        </Text>
+        <Meta color="ink">
+          {dotted(specialty, qualifications, years > 0 && t('years', { count: years }))}
+        </Meta>
+        <Meta>{t('registration', { number: registrationNo })}</Meta>
+      </Stack>
+    </Inline>
+  );
+};

@@ -18,6 +18,14 @@ create table doctors (
 create index on doctors (partner_id);
 
 -- In the tables below, owner_id is a doctor's id or a lab's partner id.
+create table schedules (
+  owner_id uuid primary key,
+  owner_type text not null check (owner_type in ('doctor', 'lab')),
+  -- The day on which its slots were last made for the days ahead.
+  filled_on date
+);
+create index on schedules (filled_on);
+
 create table weekly_hours (
   id uuid primary key default new_id(),
   owner_type text not null check (owner_type in ('doctor', 'lab')),

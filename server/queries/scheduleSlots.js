@@ -1,0 +1,55 @@
+import { rowValues, sql } from '../database/sql.js';
+
+const seatsOf = ({ ownerId, start }) => sql`owner_id = ${ownerId} and start = ${start}`;
+
+export const findSlot = (db, id) => db.one(sql`select * from slots where id = ${id}`);
+
+export const listSlotsFrom = (db, ownerId, from) =>
+  db.all(
+    sql`select * from slots where owner_id = ${ownerId} and start >= ${from} order by start, seat`
+  );
+
+/** Each time once, free or not, with how many of its seats are taken. */
+export const listTimes = (db, ownerId, { from, until }) =>
+  db.all(sql`
+    select (array_agg(id order by seat))[1] as id, start, max(ends_at) as ends_at, min(mode) as mode,
+      count(*) as seats, count(*) filter (where booked) as taken,
+      bool_and(blocked) as blocked, bool_or(one_off and not booked) as removable
+    from slots where owner_id = ${ownerId} and start >= ${from} and start < ${until}
+    group by start order by start`);
+
+/** Passes over any that a slot made meanwhile overlaps. */
+export const insertSlots = (db, { ownerType, ownerId }, slots) =>
+  db.run(sql`
+    insert into slots (owner_type, owner_id, start, ends_at, mode, seat)
+    select ${ownerType}, ${ownerId}, s.* from json_to_recordset(${JSON.stringify(slots)})
+      as s (start timestamptz, "endsAt" timestamptz, mode text, seat int)
+    on conflict do nothing`);
+
+/** Gives no id if it overlaps another slot of the same doctor. */
+export const insertSlot = (db, slot) =>
+  db.value(sql`insert into slots ${rowValues(slot)} on conflict do nothing returning id`);
+
+export const nextSeat = (db, time) =>
+  db.value(sql`select coalesce(max(seat), 0) + 1 from slots where ${seatsOf(time)}`);
+
+export const setTimeBlocked = (db, time, blocked) =>
+  db.run(sql`update slots set blocked = ${blocked} where ${seatsOf(time)}`);
+
+export const deleteFreeSlots = (db, ids) =>
+  db.run(sql`delete from slots where id = any(${ids}) and not booked`);
+
+export const deleteFreeOneOffs = (db, time) =>
+  db.run(sql`delete from slots where ${seatsOf(time)} and one_off and not booked`);
+
+export const deleteFreeSlotsBefore = (db, ownerId, instant) =>
+  db.run(sql`delete from slots where owner_id = ${ownerId} and start < ${instant} and not booked`);
+
+/** The live appointments on these slots. A slot held for a teleconsult has none. */
+export const listBookingsOn = (db, slotIds) =>
+  db.all(sql`
+    select a.id, a.start, a.mode, m.name as patient_name,
+      a.status in ('booked', 'confirmed') as is_open
+    from appointments a left join members m on m.id = a.member_id
+    where a.slot_id = any(${slotIds}) and a.status <> 'cancelled'
+    order by a.start, a.id`);

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { orderCode } from '../../rules/orders';
+import { useFormat } from '../localization/useFormat';
+import { dotted } from '../utilities/dotted';
+import { cardStyles, Strip } from './Card';
+import { Inline, Stack } from './Layout';
+import { Leaf } from './Leaf';
+import { OrderStatus } from './OrderStatus';
+import { Tap } from './Tap';
+import { Meta, Text } from './Text';
+
+/** One of a patient's orders in a list. */
+export const OrderCard = ({ order, now, onPress }) => {
+  const { t } = useTranslation('orders');
+  const format = useFormat();
+  const { number, status, items, member, partner, createdAt, totalPaise } = order;
+
+  return (
+    <Tap pressedFill="primarySoft" onPress={onPress} style={cardStyles.card}>
+      <Strip
+        title={<Text variant="h4">{t('title', { code: orderCode(number) })}</Text>}
+        meta={<OrderStatus status={status} />}
+      />
+      <Inline gap="medium" padding="medium">
+        <Leaf icon="medicine" />
+        <Stack grow>
+          <Text bold numberOfLines={2}>
+            {items.map(({ name }) => name).join(', ')}
+          </Text>
+          <Meta>{partner.name}</Meta>
+          <Meta>
+            {dotted(member && format.firstName(member), format.relativeDay(createdAt, now))}
+          </Meta>
+        </Stack>
+        <Text variant="h3">{format.rupees(totalPaise)}</Text>
+      </Inline>
+    </Tap>
+  );
+};

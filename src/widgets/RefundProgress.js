@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../localization/useFormat';
+import { Card } from './Card';
+import { Inline, Stack } from './Layout';
+import { StatusTag } from './StatusTag';
+import { Meta, Text } from './Text';
+
+const LOOKS = {
+  requested: { tone: 'info', icon: 'clock' },
+  processed: { tone: 'success', icon: 'check' },
+  failed: { tone: 'danger', icon: 'error' },
+};
+
+/** Where the money for an order or a teleconsult has got to on its way back. Nothing with no refunds. */
+export const RefundProgress = ({ refunds }) => {
+  const { t } = useTranslation('wallet', { keyPrefix: 'refund' });
+  const format = useFormat();
+  if (!refunds?.length) return null;
+
+  return (
+    <Card isList>
+      {refunds.map(({ id, amountPaise, status, destination, createdAt, endedAt }) => (
+        <Stack key={id} gap="tiny" padding="medium">
+          <Inline justify="space-between" wrap>
+            <StatusTag label={t(`statuses.${status}`)} {...LOOKS[status]} />
+            <Text variant="h3">{format.rupees(amountPaise)}</Text>
+          </Inline>
+          <Meta>
+            {t(`notes.${destination === 'wallet' ? destination : status}`, {
+              date: format.dayMonth(endedAt ?? createdAt),
+            })}
+          </Meta>
+        </Stack>
+      ))}
+    </Card>
+  );
+};

@@ -1,0 +1,69 @@
+import { refuse } from '../Refusal.js';
+import { plain } from './cells/text.js';
+
+const MOST_TITLE_ROWS = 50;
+
+const headingKey = heading => plain(heading.replace(/\((in )?(rs\.?|inr|rupees|₹)\)/i, ''));
+
+const listHeadings = columns => columns.map(({ heading }) => heading).join(', ');
+
+/** Each column with the headings that it answers to, the surest first. */
+const withNames = (columns, renamings) => {
+  const theirsFor = new Map(renamings.map(([theirs, ours]) => [plain(ours), theirs]));
+  for (const [, ours] of renamings) {
+    if (!columns.some(({ heading }) => plain(heading) === plain(ours))) {
+      refuse(`--map names "${ours}", which is not one of: ${listHeadings(columns)}.`);
+    }
+  }
+  const taken = renamings.map(([theirs]) => headingKey(theirs));
+
+  return columns.map(column => {
+    const theirs = theirsFor.get(plain(column.heading));
+    if (theirs) return { ...column, heading: theirs, needed: true, names: [headingKey(theirs)] };
+
+    const names = [column.heading, ...(column.aliases ?? [])].map(plain);
+    return { ...column, needed: !column.optional, names: names.filter(n => !taken.includes(n)) };
+  });
+};
+
+const placeColumns = (columns, { line, cells }) => {
+  const keys = cells.map(headingKey);
+  const placed = columns.map(column => {
+    const name = column.names.find(each => keys.includes(each));
+    return { ...column, at: keys.indexOf(name), lastAt: keys.lastIndexOf(name) };
+  });
+  return { line, cells, placed, missing: placed.filter(({ needed, at }) => needed && at < 0) };
+};
+
+/**
+ * Finds the headings, under any title. Gives that row's `line` and `cells`, the `columns` that it
+ * has, each with its place `at`, and the headings left `unread`.
+ */
+export const findHeader = (rows, columns, renamings) => {
+  const named = withNames(columns, renamings);
+  const [{ line, cells, placed, missing }] = rows
+    .slice(0, MOST_TITLE_ROWS + 1)
+    .map(row => placeColumns(named, row))
+    .sort((a, b) => a.missing.length - b.missing.length);
+  const present = placed.filter(({ at }) => at >= 0);
+
+  if (present.length === 0) {
+    refuse(
+      `No line has the headings ${listHeadings(missing)}. Put them on line 1, with commas, ` +
+        'semicolons or tabs between them, or name yours with --map "Their heading=ours".'
+    );
+  }
+  if (missing.length > 0) {
+    refuse(
+      `Line ${line} has no column for: ${listHeadings(missing)}. ` +
+        'Add it, or name yours with --map "Their heading=ours".'
+    );
+  }
+  const doubled = present.filter(({ at, lastAt }) => at !== lastAt);
+  if (doubled.length > 0) {
+    refuse(`Line ${line} has more than one column for: ${listHeadings(doubled)}. Keep one.`);
+  }
+
+  const unread = cells.filter((cell, i) => cell.trim() && !present.some(({ at }) => at === i));
+  return { line, cells, columns: present, unread };
+};

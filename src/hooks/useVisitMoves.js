@@ -1,0 +1,23 @@
+import { refusalOfMove } from '../../rules/appointments';
+import { useMoveAppointmentMutation } from '../api/appointments';
+import { useIsOnline } from './useIsOnline';
+import { useNow } from './useNow';
+import { useSubmit } from './useSubmit';
+import { useUser } from './useUser';
+
+/** The props of VisitMoves: how a desk or a doctor moves an appointment on. */
+export const useVisitMoves = appointment => {
+  const { role } = useUser();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const { submit, problem, clear } = useSubmit(useMoveAppointmentMutation());
+
+  return {
+    appointment,
+    now,
+    problem,
+    refusalOf: status => (isOnline ? refusalOfMove(appointment, status, role, now) : 'offline'),
+    onMove: (status, reason) => submit({ id: appointment.id, status, reason }),
+    onClear: clear,
+  };
+};

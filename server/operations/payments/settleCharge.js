@@ -1,37 +1,44 @@
-import { processorShare } from '../../../rules/payments.js';
-import { findCharge } from '../../queries/charges.js';
+import { LATE_PAYMENT_WATCH, processorShare } from '../../../rules/payments.js';
+import { findCharge, updateCharge } from '../../queries/charges.js';
 import { lapseCharge, takePayment } from './chargeOutcomes.js';
 import { linkOf, withdrawLink } from './links.js';
 
-/** Nothing if the processor does not answer: the sweep will ask again. */
+const UNPAID = { paidPaise: 0 };
+
+/** The charge's link, which is withdrawn if the charge has lapsed. */
 const askProcessor = async (context, charge) => {
   try {
-    const link = await linkOf(context, charge);
-    return charge.status === 'lapsed' && link?.isOpen ? await withdrawLink(context, link) : link;
+    const link = (await linkOf(context, charge)) ?? UNPAID;
+    return charge.status === 'lapsed' && link.isOpen ? await withdrawLink(context, link) : link;
   } catch (err) {
     context.log.warn({ err, chargeId: charge.id }, 'The processor did not answer');
-    return undefined;
+    return { isUnknown: true };
   }
+};
+
+/** A capture of the wrong amount buys nothing, and goes back once the charge has lapsed. */
+const settlePending = async (context, charge, { capture, paidPaise }) => {
+  const isPaid = paidPaise === processorShare(charge) && paidPaise === (capture?.amountPaise ?? 0);
+  if (isPaid) await takePayment(context, charge, capture);
+  else if (context.clock.now() >= charge.expiresAt) await lapseCharge(context, charge);
+};
+
+/** The watch for late money ends only on the processor's word that none came. */
+const settleLapsed = async (context, charge, { capture, isUnknown }) => {
+  const isOver = !isUnknown && context.clock.now() - charge.expiresAt >= LATE_PAYMENT_WATCH;
+  if (capture) await takePayment(context, charge, capture);
+  else if (isOver) await updateCharge(context.database, charge.id, { nextCheckAt: null });
 };
 
 /**
  * Brings a charge into line with the processor's word and the clock, and gives it as it then is.
- * The webhook, the return page, the app's refresh and the sweep all come here, in any order and at
- * once. A capture of the wrong amount buys nothing, and goes back once the charge has lapsed.
+ * The webhook, the return page, the app's refresh and the sweep all come here, in any order.
  */
 export const settleCharge = async (context, chargeId) => {
-  const { database, clock } = context;
-  const charge = await findCharge(database, chargeId);
+  const charge = await findCharge(context.database, chargeId);
   if (charge.status === 'paid' || charge.paymentId) return charge;
 
-  const duePaise = processorShare(charge);
-  const { capture, paidPaise = 0 } = (duePaise > 0 && (await askProcessor(context, charge))) || {};
-  const isPaid = paidPaise === duePaise && (capture?.amountPaise ?? 0) === duePaise;
-
-  if (charge.status === 'lapsed' ? capture : isPaid) {
-    await takePayment(context, charge, capture);
-  } else if (charge.status === 'pending' && clock.now() >= charge.expiresAt) {
-    await lapseCharge(context, charge);
-  }
-  return findCharge(database, chargeId);
+  const link = processorShare(charge) > 0 ? await askProcessor(context, charge) : UNPAID;
+  await (charge.status === 'pending' ? settlePending : settleLapsed)(context, charge, link);
+  return findCharge(context.database, chargeId);
 };

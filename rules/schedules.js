@@ -1,6 +1,7 @@
 import { sumOf } from './pricing.js';
 import { addDays, indiaDate } from './time.js';
 
+export const SCHEDULING_ROLES = ['doctor', 'partner'];
 export const OWNER_TYPES = ['doctor', 'lab'];
 export const SLOT_MODES = ['in_person', 'video', 'audio', 'lab'];
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -33,6 +34,14 @@ export const modesOf = ({ ownerType, partnerId }) => {
 
 export const isOnLeave = (leaves, date) =>
   leaves.some(({ firstDate, lastDate }) => firstDate <= date && date <= lastDate);
+
+/** The problem code for leave that cannot be added to `leaves`, if any. */
+export const faultInLeave = ({ firstDate, lastDate }, leaves, now) => {
+  if (lastDate < firstDate || lastDate < indiaDate(now)) return 'bad_leave_dates';
+  if (lastDate > lastPlannedDate(now)) return 'too_far_ahead';
+  const overlaps = other => other.firstDate <= lastDate && firstDate <= other.lastDate;
+  return leaves.some(overlaps) ? 'leave_overlaps' : null;
+};
 
 /** How many whole slots fit in a session, one after another. */
 export const timesIn = ({ fromMinute, toMinute, minutes }) =>

@@ -79,6 +79,11 @@ export const scheduleProblems = {
     en: 'A teleconsult fee is at least ₹1.',
     hi: 'टेली-परामर्श की फ़ीस कम से कम ₹1 होनी चाहिए।',
   },
+  visit_called_off: {
+    status: 409,
+    en: 'This visit did not go ahead, so there is nothing left to do.',
+    hi: 'यह विज़िट नहीं हुई, इसलिए अब कोई काम बाकी नहीं है।',
+  },
   visit_taken: {
     status: 409,
     en: 'Another agent has just taken this visit.',

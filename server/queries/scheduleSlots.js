@@ -14,9 +14,20 @@ export const listTimes = (db, ownerId, { from, until }) =>
   db.all(sql`
     select (array_agg(id order by seat))[1] as id, start, max(ends_at) as ends_at, min(mode) as mode,
       count(*) as seats, count(*) filter (where booked) as taken,
-      bool_and(blocked) as blocked, bool_or(one_off and not booked) as removable
+      bool_and(blocked) as blocked, bool_or(one_off and not booked) as removable,
+      array_remove(array_agg((
+        select m.name from appointments a join members m on m.id = a.member_id
+        where a.slot_id = slots.id and a.status <> 'cancelled') order by seat), null) as patient_names
     from slots where owner_id = ${ownerId} and start >= ${from} and start < ${until}
     group by start order by start`);
+
+export const countSeatsByDay = (db, ownerId, now) =>
+  db.all(sql`
+    select (start at time zone interval '+05:30')::date as date,
+      count(*) filter (where not booked and not blocked) as free,
+      count(*) filter (where booked) as taken
+    from slots where owner_id = ${ownerId} and start > ${now}
+    group by 1 order by 1`);
 
 /** Passes over any that a slot made meanwhile overlaps. */
 export const insertSlots = (db, { ownerType, ownerId }, slots) =>

@@ -38,9 +38,8 @@ export const listLeaves = (db, ownerId, today) =>
   db.all(sql`
     select * from leaves where owner_id = ${ownerId} and last_date >= ${today} order by first_date`);
 
-export const findLeave = (db, id) => db.one(sql`select * from leaves where id = ${id}`);
-
 export const insertLeave = (db, leave) =>
   db.value(sql`insert into leaves ${rowValues(leave)} returning id`);
 
-export const deleteLeave = (db, id) => db.run(sql`delete from leaves where id = ${id}`);
+export const deleteLeave = (db, ownerId, id) =>
+  db.run(sql`delete from leaves where id = ${id} and owner_id = ${ownerId}`);

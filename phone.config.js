@@ -27,7 +27,8 @@ module.exports = {
   releaseSettings,
   debugSettings: () => settingsFor(debugUrl),
   mapsKey,
-  devPorts: [apiPort, env.PREVIEW_PORT || 5173],
+  /** The API and the stand-in payment page of `npm run dev`. */
+  devPorts: [apiPort, Number(apiPort) + 100],
   /** Changes whenever a bundle would, so that neither Metro nor Gradle reuses a stale one. */
   cacheKey: [releaseUrl, debugUrl, mapsKey !== ''].join(),
 };

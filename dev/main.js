@@ -32,21 +32,25 @@ const start = async () => {
   const { HOST, PORT, PREVIEW_PORT, LOG_LEVEL, TURN_URLS, TURN_SECRET } = loadEnvironment();
   const [port, previewPort] = [PORT || '4000', PREVIEW_PORT || '5173'];
   const databaseName = nameOfDatabase(developmentDatabaseUrl());
+  const dataPath = fileURLToPath(new URL(`../.data/${databaseName}`, import.meta.url));
 
   const {
     services,
     stop: stopStandIns,
     ...standIns
-  } = await startStandIns({
-    DATABASE_URL: await ensureDatabase(databaseName),
-    HOST,
-    PORT: port,
-    PUBLIC_URL: `http://localhost:${port}`,
-    FILES_DIR: fileURLToPath(new URL(`../.data/${databaseName}`, import.meta.url)),
-    LOG_LEVEL: LOG_LEVEL || 'warn',
-    TURN_URLS,
-    TURN_SECRET,
-  });
+  } = await startStandIns(
+    {
+      DATABASE_URL: await ensureDatabase(databaseName),
+      HOST,
+      PORT: port,
+      PUBLIC_URL: `http://localhost:${port}`,
+      FILES_DIR: dataPath,
+      LOG_LEVEL: LOG_LEVEL || 'warn',
+      TURN_URLS,
+      TURN_SECRET,
+    },
+    { port: Number(port) + 100, ledgerFile: `${dataPath}-processor.json` }
+  );
   await migrate(services.settings.databaseUrl);
 
   const server = await createServer(services);

@@ -7,12 +7,12 @@ import { addRoute } from './http/addRoute.js';
 import { guardRoutes } from './http/guardRoutes.js';
 import { loggerOptions, RequestLog } from './http/logging.js';
 import { describeRoutes } from './http/openApi.js';
+import { limitNesting, REQUEST_LIMITS } from './http/requestLimits.js';
+import { addSecurityHeaders } from './http/securityHeaders.js';
 import { sendProblem } from './http/sendProblem.js';
 import { stampResponses } from './http/stampResponses.js';
 import { validateStrictly } from './http/validation.js';
 import { loadFolder } from './loadFolder.js';
-
-const BODY_LIMIT_BYTES = 64 * 1024;
 
 /**
  * The API, ready to listen, around `{ database, clock, sms, payments, mail, files, weather,
@@ -24,7 +24,7 @@ export const createServer = async ({ logStream, ...services }) => {
     logger: loggerOptions(settings, logStream),
     logController: new RequestLog(),
     genReqId: () => randomUUID(),
-    bodyLimit: BODY_LIMIT_BYTES,
+    ...REQUEST_LIMITS,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: sendProblem,
     return503OnClosing: false,
@@ -37,8 +37,10 @@ export const createServer = async ({ logStream, ...services }) => {
     sendProblem(new Problem('not_found'), request, reply)
   );
   validateStrictly(server);
+  limitNesting(server);
+  addSecurityHeaders(server);
   stampResponses(server, context);
-  guardRoutes(server, context);
+  await guardRoutes(server, context);
   await describeRoutes(server);
 
   const routes = await loadFolder(new URL('routes/', import.meta.url), 'routes');

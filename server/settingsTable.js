@@ -1,12 +1,17 @@
+import { isIP } from 'node:net';
+
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 
 const always = () => true;
 const text = (expected, required) => ({ expected, required });
-const list = expected => ({
+
+const itemsOf = value => value.split(/[\s,]+/).filter(Boolean);
+const list = (expected, acceptsItem) => ({
   expected,
+  accepts: value => itemsOf(value).every(acceptsItem),
+  read: itemsOf,
   fallback: [],
-  read: value => value.split(/[\s,]+/).filter(Boolean),
 });
 
 const address = (...schemes) => ({
@@ -41,7 +46,9 @@ export const SETTINGS = {
   },
   HOST: { fallback: '127.0.0.1' },
   PORT: whole(4000, 0, 65535),
-  TRUSTED_PROXIES: list('the addresses or ranges of your reverse proxies'),
+  TRUSTED_PROXIES: list('the addresses or ranges of your reverse proxies', item =>
+    isIP(item.replace(/\/\d+$/, ''))
+  ),
   ACCOUNT_REQUESTS_A_MINUTE: whole(1200, 300, 1e9),
   ADDRESS_REQUESTS_A_MINUTE: whole(6000, 1000, 1e9),
   LOG_LEVEL: {
@@ -76,7 +83,7 @@ export const SETTINGS = {
   RAZORPAY_KEY_SECRET: text('that key’s secret', always),
   RAZORPAY_WEBHOOK_SECRET: text('the secret that you gave the webhook', always),
 
-  TURN_URLS: list('coturn’s turn: or turns: addresses'),
+  TURN_URLS: list('coturn’s turn: or turns: addresses', item => /^(turn|stun)s?:/.test(item)),
   TURN_SECRET: text('coturn’s static-auth-secret', env => env.TURN_URLS),
 
   OPERATOR_NAME: { fallback: 'Kushal' },

@@ -40,7 +40,6 @@ export const SCREENS = {
 
   record: 'Record', // { recordId }
   upload: 'Upload',
-  capture: 'Capture',
   shareRecord: 'ShareRecord',
   family: 'Family',
   member: 'Member', // { memberId? }

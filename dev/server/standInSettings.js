@@ -6,6 +6,7 @@ export const STAND_IN_ENVIRONMENT = {
   SMS_USERNAME: 'made-up-user',
   SMS_PASSWORD: 'made-up-password',
   SMS_SENDER: 'KUSHAL',
+  RAZORPAY_API_URL: 'http://127.0.0.1:4100/v1',
   RAZORPAY_KEY_ID: 'rzp_test_made_up',
   RAZORPAY_KEY_SECRET: 'made-up-key-secret',
   RAZORPAY_WEBHOOK_SECRET: 'made-up-webhook-secret',

@@ -1,6 +1,7 @@
 import { Problem } from '../../rules/Problem.js';
 import { createIdentifier } from '../operations/accounts/identify.js';
 import { digest } from '../secrets.js';
+import { createRateLimit } from './rateLimit.js';
 
 /** The `roles` of a route that needs no token. */
 export const ANYONE = 'anyone';
@@ -15,8 +16,9 @@ const attemptOf = ({ headers, routeOptions, params, body }, at) => ({
 });
 
 /** Sets `request.caller` before any body is read, and refuses the roles that a route leaves out. */
-export const guardRoutes = (server, context) => {
+export const guardRoutes = async (server, context) => {
   const identify = createIdentifier(context);
+  const countRequest = await createRateLimit(server, context);
   server.decorateRequest('caller', null);
 
   server.addHook('onRoute', ({ method, url, config }) => {
@@ -25,10 +27,12 @@ export const guardRoutes = (server, context) => {
 
   server.addHook('onRequest', async request => {
     const { roles } = request.routeOptions.config;
-    if (roles === ANYONE || request.is404) return;
+    const isOpen = roles === ANYONE || request.is404;
+    const token = !isOpen && tokenOf(request);
+    if (token) request.caller = await identify(token);
+    await countRequest(request);
 
-    const token = tokenOf(request);
-    request.caller = token && (await identify(token));
+    if (isOpen) return;
     if (!request.caller) throw new Problem('signed_out');
     if (!roles.includes(request.caller.role)) throw new Problem('wrong_role');
   });

@@ -1,5 +1,7 @@
 import { openDatabase } from '../database/openDatabase.js';
+import { createFileStore } from './createFileStore.js';
 import { createKannelSms } from './kannelSms.js';
+import { createRazorpay } from './razorpay.js';
 import { createSmtpMail } from './smtpMail.js';
 import { systemClock } from './systemClock.js';
 
@@ -10,4 +12,6 @@ export const createServices = settings => ({
   clock: systemClock,
   sms: createKannelSms(settings),
   mail: createSmtpMail(settings),
+  payments: createRazorpay(settings),
+  files: createFileStore(settings),
 });

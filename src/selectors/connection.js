@@ -1,4 +1,6 @@
-export const selectUnsentCount = () => 0;
+import { selectWaitingUploadCount } from './records';
+
+export const selectUnsentCount = state => selectWaitingUploadCount(state);
 
 /** The time of the last sync shows only offline, so that an answer does not redraw every header. */
 export const selectConnection = state => {

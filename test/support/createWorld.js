@@ -25,7 +25,7 @@ export const createWorld = async ({ env, clock = createTestClock(), ...overrides
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     FILES_DIR: await mkdtemp(join(tmpdir(), `${name}-`)),
   };
-  const { services, stop, ...standIns } = await startStandIns({ ...ownEnv, ...env }, clock);
+  const { services, stop, ...standIns } = await startStandIns({ ...ownEnv, ...env }, { clock });
   const { settings } = services;
   await migrate(settings.databaseUrl);
 

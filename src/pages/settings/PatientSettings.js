@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOperatorQuery } from '../../api/operator';
+import { useAppLockSwitch } from '../../hooks/useAppLockSwitch';
 import { useCityChoice } from '../../hooks/useCityChoice';
 import { SCREENS } from '../../screenNames';
 import { Card } from '../../widgets/Card';
 import { CitySheet } from '../../widgets/CitySheet';
 import { Row } from '../../widgets/Row';
 import { StatusTag } from '../../widgets/StatusTag';
+import { ToggleRow } from '../../widgets/Toggle';
 
 export const PatientSettings = ({ user, onOpen }) => {
   const { t } = useTranslation('settings');
   const cityChoice = useCityChoice();
+  const appLock = useAppLockSwitch();
   const { data: operator } = useOperatorQuery();
 
   return (
@@ -39,6 +42,7 @@ export const PatientSettings = ({ user, onOpen }) => {
         />
       </Card>
       <Card isList title={t('privacy')}>
+        <ToggleRow icon="fingerprint" title={t('appLock')} {...appLock} />
         <Row
           icon="delete"
           title={t('deletion.title')}

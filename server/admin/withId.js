@@ -1,0 +1,8 @@
+import { refuse } from './Refusal.js';
+
+/** Runs `work` on an id that the operator typed, and names what it is not if nothing has it. */
+export const withId = (id, noun, work) => {
+  const refuseId = () => refuse(`"${id}" is not the id of ${noun}.`);
+  if (!/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i.test(id)) refuseId();
+  return work(id).catch(error => (error.code === 'not_found' ? refuseId() : Promise.reject(error)));
+};

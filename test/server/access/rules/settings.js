@@ -22,6 +22,8 @@ export const rules = [
     },
   },
   { route: 'DELETE /me/email', roles: ['patient'] },
+  { route: 'POST /me/deletion', roles: ['patient'] },
+  { route: 'DELETE /me/deletion', roles: ['patient'] },
   {
     route: 'GET /notices',
     roles: ['patient'],

@@ -14,6 +14,10 @@ export const AVAILABLE_NOW = {
   joinWithin: 10 * MINUTE,
 };
 
+/** A hold never outlasts its slot. */
+export const holdExpiry = ({ endsAt }, now) =>
+  after(now, Math.min(HOLD_LIFETIME, msUntil(endsAt, now)));
+
 export const roomOpensAt = ({ start }) => before(start, ROOM.opensBefore);
 
 export const roomClosesAt = ({ start }) => after(start, ROOM.closesAfter);

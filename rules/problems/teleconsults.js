@@ -29,11 +29,6 @@ export const teleconsultProblems = {
     en: 'This doctor is no longer free right now. Pick another doctor, or book a time.',
     hi: 'ये डॉक्टर अभी खाली नहीं हैं। दूसरे डॉक्टर चुनें या कोई समय बुक करें।',
   },
-  tele_fee_changed: {
-    status: 409,
-    en: 'The doctor’s fee has changed. Check the new fee, then pay.',
-    hi: 'डॉक्टर की फ़ीस बदल गई है। नई फ़ीस देखकर भुगतान करें।',
-  },
   no_tele_fee: {
     status: 409,
     en: 'Set a teleconsult fee before offering teleconsults.',

@@ -1,0 +1,63 @@
+import { api, sending } from './api';
+
+const show = (endpointName, arg, value) =>
+  api.util.upsertQueryEntries([{ endpointName, arg, value }]);
+
+const showing =
+  entryFor =>
+  async (fields, { dispatch, queryFulfilled }) => {
+    const { data } = await queryFulfilled.catch(() => ({}));
+    if (data) dispatch(entryFor(data));
+  };
+
+const HELD = ['Holds', 'Slots', 'Doctors', 'Wallet', 'Appointments'];
+
+const changingHold = query => ({
+  query,
+  onQueryStarted: showing(hold => show('hold', hold.id, hold)),
+  invalidatesTags: HELD,
+});
+
+export const {
+  useAvailabilityQuery,
+  useGiveUpHoldMutation,
+  useHoldQuery,
+  useJoinCallMutation,
+  usePlaceHoldMutation,
+  useSetAvailabilityMutation,
+  useUnpaidHoldQuery,
+  useWaitingPatientsQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    // With no slot, it is a consultation that starts now.
+    placeHold: build.mutation(
+      changingHold(fields =>
+        sending('post', fields.slotId ? '/holds' : '/doctors/:doctorId/holds')(fields)
+      )
+    ),
+    giveUpHold: build.mutation(changingHold(sending('delete', '/holds/:id'))),
+    // Payment happens outside the app, so reading a hold is how the app learns that it has ended.
+    hold: build.query({
+      query: id => `/holds/${id}`,
+      onQueryStarted: showing(({ status }) =>
+        api.util.invalidateTags(status === 'held' ? [] : HELD)
+      ),
+    }),
+    unpaidHold: build.query({
+      query: () => '/holds',
+      transformResponse: ({ items }) => items[0] ?? null,
+      providesTags: ['Holds'],
+    }),
+    joinCall: build.mutation({ query: sending('post', '/appointments/:id/call') }),
+    waitingPatients: build.query({
+      query: () => '/waiting-patients',
+      transformResponse: ({ items }) => items.map(({ appointmentId }) => appointmentId),
+      providesTags: ['Appointments'],
+    }),
+    availability: build.query({ query: () => '/me/availability' }),
+    setAvailability: build.mutation({
+      query: sending('put', '/me/availability'),
+      onQueryStarted: showing(availability => show('availability', undefined, availability)),
+    }),
+  }),
+});

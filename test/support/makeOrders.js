@@ -1,5 +1,6 @@
 import { DELIVERY_STEPS } from '../../rules/orders.js';
 import { moveOrder } from '../../server/operations/orders/moveOrder.js';
+import { priceOrder } from '../../server/operations/orders/quoteOrder.js';
 import { makeCity, makePartner, makePatient, makeStaff } from './make.js';
 import { makeMedicine } from './makeCatalogue.js';
 import { pay } from './pay.js';
@@ -33,7 +34,7 @@ export const checkoutOf = async (world, patient, pharmacy, fields) => {
     partnerId: pharmacy.id,
     items: fields?.items ?? (await usualItems(world, pharmacy)),
   };
-  const { totalPaise } = await patient.post('/orders/quote', cart);
+  const { totalPaise } = await priceOrder(world.database, patient, cart, world.clock.now());
   const address = '14, 9th Cross, Jayanagar, Bengaluru 560011';
   return { ...cart, memberId: patient.memberId, address, totalPaise, ...fields };
 };

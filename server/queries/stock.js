@@ -1,4 +1,4 @@
-import { sql } from '../database/sql.js';
+import { assignments, rowValues, sql } from '../database/sql.js';
 
 /** These medicines, in the order given, each with what one pharmacy has said of it. */
 export const listStock = (db, partnerId, medicineIds) =>
@@ -10,3 +10,11 @@ export const listStock = (db, partnerId, medicineIds) =>
     join medicines m using (id)
     left join stock s on s.medicine_id = m.id and s.partner_id = ${partnerId}
     order by position`);
+
+export const saveStock = (db, key, changes) =>
+  db.run(sql`
+    insert into stock ${rowValues({ ...key, ...changes })}
+    on conflict (medicine_id, partner_id) do update set ${assignments(changes)}`);
+
+export const isPharmacy = (db, partnerId) =>
+  db.value(sql`select type = 'pharmacy' from partners where id = ${partnerId}`);

@@ -25,3 +25,11 @@ export const makeLabTest = (world, fields) =>
     kind: 'test',
     ...fields,
   });
+
+export const makeAddress = (patient, fields) =>
+  patient.post('/addresses', {
+    line: '14, 9th Cross, Jayanagar',
+    cityId: patient.cityId,
+    pinCode: '560011',
+    ...fields,
+  });

@@ -40,3 +40,65 @@ create table lab_prices (
   primary key (test_id, partner_id)
 );
 create index on lab_prices (partner_id, test_id);
+
+-- Equal for medicines of one salt, strength and form, and null unless all three are known.
+create function formula_of(salt text, strength text, form text) returns text
+language sql immutable
+return md5(replace(lower(salt || '|' || strength || '|' || form), ' ', ''));
+create index on medicines (formula_of(salt, strength, form));
+
+-- How often a subject has changed is the sum of its rows. Servers compare that sum with the one
+-- that their search index was built at. A subject is a table's name, or a partner's id for its shelf.
+create table revisions (
+  subject text,
+  id bigint generated always as identity,
+  changes bigint not null,
+  primary key (subject, id)
+);
+
+-- Folds in the rows that nobody else holds, so a clerk never waits for a long import.
+create function revise(changed text) returns void language sql as $$
+  with folded as (
+    delete from revisions
+    where subject = changed
+      and id in (select id from revisions where subject = changed for update skip locked)
+    returning changes
+  )
+  insert into revisions (subject, changes) select changed, 1 + coalesce(sum(changes), 0) from folded
+$$;
+
+create function revise_subject() returns trigger language plpgsql as $$
+begin
+  perform revise(tg_argv[0]) where exists (select from changed);
+  return null;
+end $$;
+
+create function revise_shelves() returns trigger language plpgsql as $$
+begin
+  perform revise(partner_id::text) from changed group by partner_id;
+  if found then perform revise('sellers'); end if;
+  return null;
+end $$;
+
+do $$
+declare
+  watch record;
+begin
+  for watch in
+    select *
+    from (values
+      ('medicines', 'revise_subject(medicines)'),
+      ('lab_tests', 'revise_subject(lab_tests)'),
+      ('partners', 'revise_subject(sellers)'),
+      ('stock', 'revise_shelves()'),
+      ('lab_prices', 'revise_shelves()')
+    ) as tables (name, action),
+    (values ('insert', 'new'), ('update', 'new'), ('delete', 'old')) as events (event, side)
+  loop
+    execute format(
+      'create trigger revise_on_%1$s after %1$s on %2$I referencing %3$s table as changed
+       for each statement execute function %4$s',
+      watch.event, watch.name, watch.side, watch.action
+    );
+  end loop;
+end $$;

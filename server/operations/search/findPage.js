@@ -1,0 +1,66 @@
+import { Problem } from '../../../rules/Problem.js';
+import { decodeCursor, pageOf } from '../../database/paging.js';
+import { firstWhere } from './firstWhere.js';
+import { hasItem } from './itemSet.js';
+import { matchItems } from './matchItems.js';
+import { likelyReadings, looseReadings } from './readings.js';
+import { COSTS } from './terms.js';
+
+const NAME_LENGTHS = 256;
+
+/** What was typed before what was corrected; then what is in stock, the closest, and the shortest name. */
+const rankOf = (cost, isStocked, nameLength) => {
+  const group = Math.floor(cost / COSTS.longerNumber) * 2 + (isStocked ? 0 : 1);
+  return (group * COSTS.longerNumber + (cost % COSTS.longerNumber)) * NAME_LENGTHS + nameLength;
+};
+
+/** The cursor names an id, not an item's number, so it holds across imports and servers. */
+const keyAfter = (index, after) => {
+  if (!after) return -1;
+  const [rank, id] = decodeCursor(after, 2);
+  const item = typeof id === 'string' ? index.itemOf(id) : undefined;
+  if (Number.isInteger(rank) && item !== undefined) return rank * index.size + item;
+  throw new Problem('bad_input', { cause: 'after belongs to another list' });
+};
+
+const keepIfAmongLeast = (keys, key, count) => {
+  if (keys.length === count && key > keys[count - 1]) return;
+  keys.splice(
+    firstWhere(0, keys.length, at => keys[at] > key),
+    0,
+    key
+  );
+  if (keys.length > count) keys.pop();
+};
+
+/**
+ * One page of the ids that match `q`, with the `stocked` set first and nothing outside `within`.
+ * Every match is ranked, however many there are. A blank `q` lists everything by name.
+ */
+export const findPage = (index, { q = '', after, limit }, { stocked, within }) => {
+  const { size, words, nameLengths, idOf } = index;
+  const isBlank = q.trim() === '';
+  const lastKey = keyAfter(index, after);
+  const keys = [];
+  let leastCost = Infinity;
+
+  const consider = (item, cost) => {
+    if (within && !hasItem(within, item)) return;
+    if (cost < leastCost) leastCost = cost;
+    const key = rankOf(cost, hasItem(stocked, item), isBlank ? 0 : nameLengths[item]) * size + item;
+    if (key > lastKey) keepIfAmongLeast(keys, key, limit + 1);
+  };
+
+  if (isBlank) for (let item = 0; item < size; item += 1) consider(item, 0);
+  else matchItems(index, likelyReadings(words, q), consider);
+
+  const isApproximate = leastCost >= COSTS.typo;
+  if (leastCost === Infinity) matchItems(index, looseReadings(words, q), consider);
+
+  const { items, next } = pageOf(keys, limit, key => [Math.floor(key / size), idOf(key % size)]);
+  return {
+    ids: items.map(key => idOf(key % size)),
+    next,
+    isApproximate: isApproximate && items.length > 0,
+  };
+};

@@ -1,0 +1,11 @@
+import { findPage } from './findPage.js';
+import { liveCatalogue } from './liveCatalogue.js';
+
+/** A page of a catalogue, with what the caller's city sells first. `load` gives the items of some ids. */
+export const searchCity = async (context, { cityId }, query, { catalogue, load }) => {
+  const { index, market } = await liveCatalogue(context, catalogue);
+  const { sellers, stocked } = await market(cityId);
+  const { ids, ...page } = findPage(index, query, { stocked });
+  const items = ids.length > 0 ? await load(context.database, ids, sellers) : [];
+  return { ...page, items, partnerCount: sellers.size };
+};

@@ -1,0 +1,44 @@
+/**
+ * A term is all that one typed word may stand for: spans of the index's words, each at a cost.
+ * Costs add up over a query, and each kind below outweighs any number of the kinds before it.
+ */
+import { spanOf, spansOneTypoFrom } from './spellings.js';
+
+export const COSTS = { unfinished: 1, place: 2, longerNumber: 2 ** 8, typo: 2 ** 14 };
+
+// Too many words are one letter away from anything shorter.
+const LEAST_LETTERS = { lost: 3, unfinished: 5 };
+
+export const isNumber = word => /^\d/.test(word);
+
+const wholeWord = ({ from, isWhole }, cost) => (isWhole ? [{ from, to: from + 1, cost }] : []);
+const longerWords = ({ from, to, isWhole }, cost) => ({ from: from + Number(isWhole), to, cost });
+
+export const exactTerm = (words, typed) => wholeWord(spanOf(words, typed) ?? {}, 0);
+
+/** The word itself, and those that it begins. */
+export const typedTerm = (words, typed) => {
+  const span = spanOf(words, typed);
+  const cost = isNumber(typed) ? COSTS.longerNumber : COSTS.unfinished;
+  return span ? [...wholeWord(span, 0), longerWords(span, cost)] : [];
+};
+
+/** Those, and the words one typo away. A number is never corrected: 40 mg is not 80 mg. */
+export const forgivingTerm = (words, typed) => {
+  const term = typedTerm(words, typed);
+  if (isNumber(typed) || typed.length < LEAST_LETTERS.lost) return term;
+
+  const mayBeUnfinished = term.length === 0 && typed.length > LEAST_LETTERS.lost;
+  for (const span of spansOneTypoFrom(words, typed)) {
+    term.push(...wholeWord(span, COSTS.typo));
+    if (mayBeUnfinished) term.push(longerWords(span, 2 * COSTS.typo));
+  }
+  return term;
+};
+
+/** Takes a word of the catalogue at its word, so that a medicine's look-alikes stay out of its results. */
+export const trustingTerm = (words, typed) => {
+  const span = spanOf(words, typed);
+  const isTrusted = span && (span.isWhole || typed.length < LEAST_LETTERS.unfinished);
+  return (isTrusted ? typedTerm : forgivingTerm)(words, typed);
+};

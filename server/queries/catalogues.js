@@ -1,0 +1,45 @@
+import { identifier, sql, when } from '../database/sql.js';
+
+/** What can be searched: the items, what describes them beside a name, and who sells them from where. */
+export const MEDICINES = {
+  table: 'medicines',
+  details: sql`concat_ws(' ', salt, strength, form)`,
+  sellerType: 'pharmacy',
+  shelf: sql`select medicine_id from stock`,
+};
+
+export const LAB_TESTS = {
+  table: 'lab_tests',
+  details: sql`kind`,
+  sellerType: 'lab',
+  shelf: sql`select test_id from lab_prices`,
+};
+
+/** How often each catalogue has changed, and under `sellers`, any partner or shelf. */
+export const readRevisions = async db => {
+  const rows = await db.all(sql`
+    select s as subject, (select coalesce(sum(changes), 0) from revisions where subject = s) as sum
+    from (values ('medicines'), ('lab_tests'), ('sellers')) as subjects (s)`);
+  return Object.fromEntries(rows.map(({ subject, sum }) => [subject, sum]));
+};
+
+/** Hands over a whole catalogue by name, a few rows at a time so that it is never all in memory. */
+export const scanCatalogue = async (tx, { table, details }, takeRows) => {
+  await tx.run(sql`
+    declare catalogue no scroll cursor for
+    select id, name, ${details} as details, row_number() over (order by id) - 1 as id_rank
+    from ${identifier(table)} order by lower(name) collate "C", id`);
+  for (;;) {
+    const rows = await tx.all(sql`fetch 1000 from catalogue`);
+    if (rows.length === 0) return;
+    takeRows(rows);
+  }
+};
+
+/** The ids of all that a partner lists or, given `available`, of what is in or out of stock. */
+export const listShelf = (db, { shelf }, partnerId, available) =>
+  db.value(sql`
+    select to_json(array(
+      ${shelf} where partner_id = ${partnerId}
+      ${when(available !== undefined, sql`and available = ${available}`)}
+    ))`);

@@ -1,4 +1,4 @@
-import { isDoctorOverdue, ROOM, TELE_MODES } from './teleconsults.js';
+import { isDoctorOverdue, ROOM } from './teleconsults.js';
 import { before, HOUR, msUntil } from './time.js';
 
 export const APPOINTMENT_KINDS = ['doctor', 'lab', 'tele'];
@@ -11,10 +11,6 @@ export const CHANGE_NOTICE = 2 * HOUR;
 export const RUNNING_LATE = ROOM.closesAfter;
 
 const REMINDER_LEADS = [24 * HOUR, HOUR];
-const SLOT_MODES = { audio: TELE_MODES, tele: TELE_MODES };
-
-/** The modes of slot that can serve a mode of visit: a video slot can be taken as audio. */
-export const slotModesFor = mode => SLOT_MODES[mode] ?? [mode];
 
 export const isOpen = ({ status }) => status === 'booked' || status === 'confirmed';
 

@@ -1,4 +1,4 @@
-import { slotModesFor } from '../../rules/appointments.js';
+import { modesServing } from '../../rules/schedules.js';
 import { selectPage } from '../database/paging.js';
 import { sql, when } from '../database/sql.js';
 import { nextSlotOf } from './nextSlot.js';
@@ -26,7 +26,7 @@ const rankFor = ({ mode, origin }, now) => {
 };
 
 const nextSlot = ({ mode, date }, now) =>
-  nextSlotOf(sql`d.id`, { modes: mode && slotModesFor(mode), date }, now);
+  nextSlotOf(sql`d.id`, { modes: mode && modesServing(mode), date }, now);
 
 const profile = (filters, now) => sql`
   d.*, d.available_until > ${now} is true as available_now, ${nextSlot(filters, now)} as next_slot,

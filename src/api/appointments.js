@@ -13,7 +13,7 @@ const reading = { providesTags: ['Appointments'], ...keptOffline };
 const changing = path => ({
   query: sending('post', path),
   onQueryStarted: showChanged,
-  invalidatesTags: ['Appointments', 'Slots', 'Doctors', 'LabPrices', 'Wallet'],
+  invalidatesTags: ['Appointments', 'Slots', 'Schedule', 'Doctors', 'LabPrices', 'Wallet'],
 });
 
 export const appointmentsApi = api.injectEndpoints({

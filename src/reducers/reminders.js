@@ -1,3 +1,17 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const reminders = createSlice({ name: 'reminders', initialState: {}, reducers: {} });
+/** The PushService's id for each reminder that it holds. It outlasts a session, to cancel them by. */
+export const reminders = createSlice({
+  name: 'reminders',
+  initialState: { pushIds: {} },
+  reducers: {
+    reminderScheduled: (state, { payload: { id, pushId } }) => {
+      state.pushIds[id] = pushId;
+    },
+    reminderDropped: (state, { payload: id }) => {
+      delete state.pushIds[id];
+    },
+  },
+});
+
+export const { reminderDropped, reminderScheduled } = reminders.actions;

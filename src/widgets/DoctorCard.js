@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +7,7 @@ import { useFormat } from '../localization/useFormat';
 import { dotted } from '../utilities/dotted';
 import { Button } from './Button';
 import { Card } from './Card';
+import { ConnectionContext } from './frameContexts';
 import { Inline, Stack } from './Layout';
 import { InitialsLeaf } from './Leaf';
 import { StatusTag } from './StatusTag';
@@ -30,6 +32,7 @@ export const DoctorCard = ({ doctor, mode, now, actionLabel, onPress }) => {
   const { t } = useTranslation('booking', { keyPrefix: 'doctor' });
   const format = useFormat();
   const { name, specialty, qualifications, partner, distanceKm, nextSlot } = doctor;
+  const { isOnline } = use(ConnectionContext);
   const isRemote = mode === 'tele' || !partner;
   const label = actionLabel ?? t(nextSlot ? 'book' : 'view');
 
@@ -62,6 +65,7 @@ export const DoctorCard = ({ doctor, mode, now, actionLabel, onPress }) => {
           label={label}
           aria-label={`${label}, ${name}`}
           onPress={onPress}
+          disabled={!isOnline}
           style={styles.action}
         />
       </Inline>

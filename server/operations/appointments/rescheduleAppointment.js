@@ -1,10 +1,6 @@
-import {
-  isOpen,
-  refusalOfReschedule,
-  reminderTimes,
-  slotModesFor,
-} from '../../../rules/appointments.js';
+import { isOpen, refusalOfReschedule, reminderTimes } from '../../../rules/appointments.js';
 import { found, Problem } from '../../../rules/Problem.js';
+import { modesServing } from '../../../rules/schedules.js';
 import { msUntil } from '../../../rules/time.js';
 import { insertAppointmentEvent, updateAppointment } from '../../queries/appointments.js';
 import { findAppointmentView, isOwnAppointment } from '../../queries/appointmentViews.js';
@@ -21,7 +17,7 @@ const swapSlot = async (tx, appointment, { slotId, by, at }) => {
   if (!(await isStillOffered(tx, appointment))) throw new Problem('not_bookable');
 
   const { id: seatId, start, endsAt, mode } = await claimSlot(tx, slotId, at);
-  if (!slotModesFor(appointment.mode).includes(mode)) throw new Problem('slot_of_another');
+  if (!modesServing(appointment.mode).includes(mode)) throw new Problem('slot_of_another');
   if (await hasOverlap(tx, { memberId, start, endsAt, exceptId: id }))
     throw new Problem('member_busy');
 

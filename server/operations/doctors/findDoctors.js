@@ -9,7 +9,7 @@ import {
 import { findOrigin } from '../findOrigin.js';
 
 /** People type "Dr." before a name, and "cardiologist" for Cardiology. */
-const wordsOf = (text = '') =>
+const searchWords = (text = '') =>
   (text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [])
     .filter(word => word !== 'dr' && word !== 'doctor')
     .map(word => word.replace(/(?<=.{4})(ist|ician)s?$/, ''));
@@ -36,7 +36,7 @@ export const searchDoctors = async ({ database, clock }, caller, query) => {
       origin,
       cityId: cityToSearch(caller, query),
       specialty: query.specialty?.trim(),
-      words: wordsOf(query.q),
+      words: searchWords(query.q),
     },
     clock.now()
   );

@@ -1,1 +1,15 @@
-export const appointmentsFlow = {};
+import { SCREENS } from '../../screenNames';
+import { AppointmentPage } from './AppointmentPage';
+import { BookingsPage } from './BookingsPage';
+
+export const appointmentsFlow = {
+  screens: { [SCREENS.appointment]: AppointmentPage },
+  tabs: [
+    {
+      name: SCREENS.bookings,
+      component: BookingsPage,
+      icon: 'bookings',
+      labelKey: 'appointments:tab',
+    },
+  ],
+};

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { isOpen } from '../../../rules/appointments';
+import { useFormat } from '../../localization/useFormat';
+import { addressOf } from '../../utilities/addressOf';
+import { dotted } from '../../utilities/dotted';
+import { Facts } from '../../widgets/Facts';
+import { Meta, Text } from '../../widgets/Text';
+
+const Named = ({ name, detail, bold }) => (
+  <>
+    <Text bold={bold}>{name}</Text>
+    <Meta>{detail}</Meta>
+  </>
+);
+
+export const AppointmentFacts = ({ appointment, now }) => {
+  const { t } = useTranslation('appointments', { keyPrefix: 'facts' });
+  const format = useFormat();
+  const { kind, status, doctor, labTest, partner, member, reason, reminders } = appointment;
+  const { listedPaise, pricePaise, cashbackPaise } = appointment;
+  const isCall = kind === 'tele';
+  const isCompleted = status === 'completed';
+
+  const money = (key, paise) => paise > 0 && t(key, { amount: format.rupees(paise) });
+  const gain = { bold: true, color: 'success' };
+  const deskTerms = [
+    { label: t('fee'), value: money('atDesk', pricePaise) },
+    { label: t('saving'), value: money('offListed', listedPaise - pricePaise), ...gain },
+    {
+      label: t('cashback'),
+      value: money(isCompleted ? 'earned' : 'afterVisit', cashbackPaise),
+      ...gain,
+    },
+  ];
+  const paysAtDesk = !isCall && (isOpen(appointment) || isCompleted);
+
+  return (
+    <Facts
+      facts={[
+        doctor && {
+          label: t('doctor'),
+          value: (
+            <Named
+              bold
+              name={doctor.name}
+              detail={dotted(
+                doctor.specialty,
+                isCall && t('registration', { number: doctor.registrationNo })
+              )}
+            />
+          ),
+        },
+        { label: t('test'), value: labTest?.name, bold: true },
+        !isCall && {
+          label: t('place'),
+          value: <Named name={partner.name} detail={addressOf(partner)} />,
+        },
+        { label: t('patient'), value: member && format.nameAndAge(member, now) },
+        { label: t('reason'), value: reason },
+        isCall && { label: t('fee'), value: money('paid', pricePaise) },
+        ...(paysAtDesk ? deskTerms : []),
+        reminders.length > 0 && {
+          label: t('reminders'),
+          value: t('before', { count: reminders.length }),
+        },
+      ]}
+    />
+  );
+};

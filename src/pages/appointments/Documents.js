@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../localization/useFormat';
+import { SCREENS } from '../../screenNames';
+import { Card } from '../../widgets/Card';
+import { Row } from '../../widgets/Row';
+
+/** What staff attached. Only its type shows here: its title and pages are behind the app lock. */
+export const Documents = ({ documents, now }) => {
+  const { t } = useTranslation('appointments', { keyPrefix: 'documents' });
+  const format = useFormat();
+  const { navigate } = useNavigation();
+
+  return (
+    <Card isList title={t('title')} meta={t('kept')}>
+      {documents.map(({ id: recordId, type, createdAt }) => (
+        <Row
+          key={recordId}
+          icon={type === 'other' ? 'document' : type}
+          title={t(type)}
+          trailing={format.relativeDay(createdAt, now)}
+          onPress={() => navigate(SCREENS.record, { recordId })}
+        />
+      ))}
+    </Card>
+  );
+};

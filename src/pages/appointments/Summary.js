@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isOpen } from '../../../rules/appointments';
+import { SECOND } from '../../../rules/time';
+import { colors } from '../../globalStyles';
+import { useNow } from '../../hooks/useNow';
+import { useFormat } from '../../localization/useFormat';
+import { SCREENS } from '../../screenNames';
+import { useServices } from '../../services/ServicesContext';
+import { AppointmentStatus } from '../../widgets/AppointmentStatus';
+import { Button } from '../../widgets/Button';
+import { cardStyles } from '../../widgets/Card';
+import { EmergencyNote } from '../../widgets/EmergencyNote';
+import { JoinButton } from '../../widgets/JoinButton';
+import { Inline, Stack } from '../../widgets/Layout';
+import { DateLeaf } from '../../widgets/Leaf';
+import { Meta, Text } from '../../widgets/Text';
+import { AppointmentFacts } from './AppointmentFacts';
+
+const CallActions = ({ appointment }) => {
+  const { navigate } = useNavigation();
+  const now = useNow(SECOND);
+  return (
+    <>
+      <JoinButton
+        appointment={appointment}
+        now={now}
+        onJoin={() => navigate(SCREENS.room, { appointmentId: appointment.id })}
+      />
+      <EmergencyNote isCentred />
+    </>
+  );
+};
+
+const PlaceActions = ({ place: { name, phone, lat, lon } }) => {
+  const { t } = useTranslation('appointments');
+  const { device } = useServices();
+  return (
+    <Inline>
+      <Button
+        grow
+        icon="directions"
+        label={t('directions')}
+        onPress={() => device.openDirections({ lat, lon, label: name })}
+      />
+      <Button
+        grow
+        icon="call"
+        label={t('callDesk')}
+        onPress={() => device.openLink(`tel:${phone}`)}
+      />
+    </Inline>
+  );
+};
+
+/** When, with whom, where and for how much, and the way to get there. */
+export const Summary = ({ appointment, now }) => {
+  const { t } = useTranslation('appointments');
+  const format = useFormat();
+  const { start, status, kind, mode, partner } = appointment;
+
+  return (
+    <View style={cardStyles.card}>
+      <Inline gap="medium" padding="medium" style={styles.head}>
+        <DateLeaf when={start} tone={isOpen(appointment) ? 'solid' : 'primary'} />
+        <Stack grow gap="tiny">
+          <Text variant="h2" role="heading" aria-level={2}>
+            {format.moment(start, now)}
+          </Text>
+          <Inline wrap>
+            <AppointmentStatus status={status} />
+            <Meta>{t(`modes.${mode}`)}</Meta>
+          </Inline>
+        </Stack>
+      </Inline>
+      <Stack gap="medium" padding="medium">
+        <AppointmentFacts appointment={appointment} now={now} />
+        {kind === 'tele' ? (
+          <CallActions appointment={appointment} />
+        ) : (
+          <PlaceActions place={partner} />
+        )}
+      </Stack>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ head: { backgroundColor: colors.strip } });

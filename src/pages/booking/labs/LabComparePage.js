@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLabOffersQuery } from '../../../api/labOffers';
+import { useCityChoice } from '../../../hooks/useCityChoice';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useFormat } from '../../../localization/useFormat';
+import { SCREENS } from '../../../screenNames';
+import { AppFrame } from '../../../widgets/AppFrame';
+import { Button } from '../../../widgets/Button';
+import { CityPrompt, CitySheet } from '../../../widgets/CitySheet';
+import { EmptyState } from '../../../widgets/EmptyState';
+import { Loaded, shownData } from '../../../widgets/Loaded';
+import { Note } from '../../../widgets/Note';
+import { PageScroll } from '../../../widgets/PageScroll';
+import { useOrigin } from '../useOrigin';
+import { LabOffers } from './LabOffers';
+import { LabSteps } from './LabSteps';
+import { TestCard } from './TestCard';
+
+export const LabComparePage = ({ navigation, route }) => {
+  const { t } = useTranslation('booking');
+  const format = useFormat();
+  const isOnline = useIsOnline();
+  const cityChoice = useCityChoice();
+  const { testId, known, memberId } = route.params;
+  const search = { testId, ...useOrigin(cityChoice) };
+  const query = useLabOffersQuery(search, { skip: !search.cityId });
+  const [chosenId, setChosenId] = useState(null);
+
+  const { test = known, items: offers = [], distanceFrom } = shownData(query) ?? {};
+  const chosen = offers.find(({ partnerId }) => partnerId === chosenId) ?? offers[0];
+
+  if (!search.cityId) {
+    return (
+      <AppFrame title={t('labs.compare')}>
+        <CityPrompt choice={cityChoice} />
+      </AppFrame>
+    );
+  }
+
+  const footer = chosen && (
+    <>
+      <Note isCentred icon="concierge" text={t('concierge')} />
+      <Button
+        kind="filled"
+        label={t('labs.chooseTime', { amount: format.rupees(chosen.pricePaise) })}
+        disabled={!isOnline}
+        onPress={() =>
+          navigation.navigate(SCREENS.labSlots, { search, test, known: chosen, memberId })
+        }
+      />
+    </>
+  );
+  const change = (
+    <Button
+      kind="link"
+      label={t('common:change')}
+      onPress={() => navigation.popTo(SCREENS.labTests, { memberId })}
+    />
+  );
+
+  return (
+    <AppFrame title={t('labs.compare')} toolbar={<LabSteps step="lab" />} footer={footer}>
+      <PageScroll>
+        {test && <TestCard showsPreparation test={test} trailing={change} />}
+        <Loaded query={query}>
+          {() =>
+            chosen ? (
+              <LabOffers
+                offers={offers}
+                cityName={cityChoice.city?.name}
+                chosen={chosen}
+                onChoose={setChosenId}
+              />
+            ) : (
+              <EmptyState icon="lab" title={t('labs.noLabs')} text={t('labs.noLabsText')}>
+                <Button label={t('labs.changeCity')} onPress={cityChoice.open} />
+              </EmptyState>
+            )
+          }
+        </Loaded>
+        {chosen && distanceFrom === 'city_centre' && (
+          <Note isCentred icon="place" text={t('fromCentre')} />
+        )}
+      </PageScroll>
+      <CitySheet choice={cityChoice} />
+    </AppFrame>
+  );
+};

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useNow } from '../../../hooks/useNow';
+import { useFormat } from '../../../localization/useFormat';
+import { Card, Divided } from '../../../widgets/Card';
+import { Inline } from '../../../widgets/Layout';
+import { Note } from '../../../widgets/Note';
+import { Price } from '../../../widgets/Price';
+import { Row } from '../../../widgets/Row';
+import { Meta } from '../../../widgets/Text';
+
+export const LabPrice = ({ offer: { pricePaise, mrpPaise, discountPct } }) => (
+  <Price
+    isAtEnd
+    listedAs="listed"
+    paise={pricePaise}
+    listedPaise={mrpPaise}
+    discountPct={discountPct}
+  />
+);
+
+/** The labs that do a test, cheapest first, to choose one from. */
+export const LabOffers = ({ offers, cityName, chosen, onChoose }) => {
+  const { t } = useTranslation('booking');
+  const format = useFormat();
+  const now = useNow();
+  const title = t(cityName ? 'labs.inCity' : 'labs.count', {
+    count: offers.length,
+    city: cityName,
+  });
+
+  return (
+    <Card isList title={title} meta={t('labs.lowestFirst')}>
+      <View role="radiogroup" aria-label={title}>
+        <Divided>
+          {offers.map((offer, index) => (
+            <Row
+              key={offer.partnerId}
+              title={offer.partnerName}
+              trailing={<LabPrice offer={offer} />}
+              isZebra={index % 2 === 1}
+              isChosen={offer === chosen}
+              onPress={() => onChoose(offer.partnerId)}
+            >
+              <Inline wrap gap="tiny">
+                <Note icon="accredited" color="info" text={t('labs.accredited')} />
+                <Meta>{format.km(offer.distanceKm)}</Meta>
+              </Inline>
+              <Meta>
+                {offer.nextSlot ? format.moment(offer.nextSlot.start, now) : t('slots.none')}
+              </Meta>
+            </Row>
+          ))}
+        </Divided>
+      </View>
+    </Card>
+  );
+};

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLabTestsInfiniteQuery } from '../../../api/labTests';
+import { useCityChoice } from '../../../hooks/useCityChoice';
+import { useSettled } from '../../../hooks/useSettled';
+import { useFormat } from '../../../localization/useFormat';
+import { SCREENS } from '../../../screenNames';
+import { AppFrame } from '../../../widgets/AppFrame';
+import { CityPrompt } from '../../../widgets/CitySheet';
+import { EmptyState } from '../../../widgets/EmptyState';
+import { Stack } from '../../../widgets/Layout';
+import { PagedList } from '../../../widgets/PagedList';
+import { SearchField } from '../../../widgets/SearchField';
+import { Text, TextOr } from '../../../widgets/Text';
+import { LabSteps } from './LabSteps';
+import { TestCard } from './TestCard';
+
+const LowestPrice = ({ offers: [{ pricePaise, discountPct }, ...dearer] }) => {
+  const { t } = useTranslation('booking');
+  const format = useFormat();
+  return (
+    <Stack align="flex-end">
+      <TextOr variant="caption" color="muted">
+        {dearer.length > 0 && t('labs.from')}
+      </TextOr>
+      <Text variant="h3">{format.rupees(pricePaise)}</Text>
+      <TextOr variant="caption" bold color="success">
+        {discountPct > 0 && t('common:price.percentOff', { percent: discountPct })}
+      </TextOr>
+    </Stack>
+  );
+};
+
+export const LabTestsPage = ({ navigation, route }) => {
+  const { t } = useTranslation('booking', { keyPrefix: 'labs' });
+  const cityChoice = useCityChoice();
+  const { cityId } = cityChoice;
+  const [text, setText] = useState('');
+  const query = useLabTestsInfiniteQuery({ q: useSettled(text.trim()), cityId }, { skip: !cityId });
+
+  const card = ({ offers, ...test }) => (
+    <TestCard
+      test={test}
+      detail={offers.length > 0 ? t('count', { count: offers.length }) : t('notHere')}
+      trailing={offers.length > 0 && <LowestPrice offers={offers} />}
+      hasChevron={false}
+      onPress={() =>
+        navigation.navigate(SCREENS.labCompare, { ...route.params, testId: test.id, known: test })
+      }
+    />
+  );
+  const toolbar = cityId && (
+    <>
+      <LabSteps step="test" />
+      <SearchField label={t('search')} value={text} onChange={setText} />
+    </>
+  );
+
+  return (
+    <AppFrame title={t('title')} toolbar={toolbar}>
+      {cityId ? (
+        <PagedList
+          query={query}
+          renderItem={card}
+          empty={<EmptyState icon="lab" title={t('noTests')} text={t('noTestsText')} />}
+        />
+      ) : (
+        <CityPrompt choice={cityChoice} />
+      )}
+    </AppFrame>
+  );
+};

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { isUpcoming } from '../../../rules/appointments';
+import { roomState } from '../../../rules/teleconsults';
+import { MINUTE, SECOND } from '../../../rules/time';
+import { useAppointmentsInfiniteQuery } from '../../api/appointments';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
+import { usePolling } from '../../hooks/usePolling';
+import { SCREENS } from '../../screenNames';
+import { AppointmentCard } from '../../widgets/AppointmentCard';
+import { JoinButton } from '../../widgets/JoinButton';
+import { Stack } from '../../widgets/Layout';
+import { useItems } from '../../widgets/PagedList';
+
+/** The family's next appointment, if it has one. A call that can be joined goes before the rest. */
+export const NextAppointment = () => {
+  const { t } = useTranslation('appointments');
+  const { navigate } = useNavigation();
+  const isOnline = useIsOnline();
+  const now = useNow(SECOND);
+  const upcoming = useItems(useAppointmentsInfiniteQuery({ when: 'upcoming' }, usePolling(MINUTE)));
+  const next =
+    upcoming?.find(each => roomState(each, now) === 'open') ??
+    upcoming?.find(each => isUpcoming(each, now));
+  if (!next) return null;
+
+  return (
+    <AppointmentCard
+      appointment={next}
+      now={now}
+      title={t('next')}
+      meta={isOnline ? undefined : t('savedCopy')}
+      onPress={() => navigate(SCREENS.appointment, { appointmentId: next.id, known: next })}
+    >
+      {next.kind === 'tele' && (
+        <Stack padding="medium">
+          <JoinButton
+            appointment={next}
+            now={now}
+            onJoin={() => navigate(SCREENS.room, { appointmentId: next.id })}
+          />
+        </Stack>
+      )}
+    </AppointmentCard>
+  );
+};

@@ -14,9 +14,10 @@ const initialState = {
 };
 
 /** A line keeps no price, so it is as good in one city or month as in another. */
-const lineOf = ({ medicineId, name, packSize, sale, qty, monthly }) => ({
+const lineOf = ({ medicineId, name, strength, packSize, sale, qty, monthly }) => ({
   medicineId,
   name,
+  strength,
   packSize,
   sale,
   qty,

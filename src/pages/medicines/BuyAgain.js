@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRepeatOrdersQuery } from '../../api/orders';
+import { useOrderAgain } from '../../hooks/useOrderAgain';
+import { useFormat } from '../../localization/useFormat';
+import { dotted } from '../../utilities/dotted';
+import { Card } from '../../widgets/Card';
+import { Leaf } from '../../widgets/Leaf';
+import { Row } from '../../widgets/Row';
+import { StatusTag } from '../../widgets/StatusTag';
+
+/** Past orders, due refills first. One tap leads to checkout. */
+export const BuyAgain = () => {
+  const { t } = useTranslation('medicines', { keyPrefix: 'again' });
+  const format = useFormat();
+  const orderAgain = useOrderAgain();
+  const { data: orders = [] } = useRepeatOrdersQuery();
+  if (orders.length === 0) return null;
+
+  return (
+    <Card isList title={t('title')}>
+      {orders.map(order => {
+        const names = order.items.map(({ name }) => name).join(', ');
+        return (
+          <Row
+            key={order.id}
+            aria-label={dotted(t('label', { names }), order.refillDue && t('due'))}
+            leading={<Leaf size={40} icon={order.refillDue ? 'monthly' : 'history'} />}
+            title={names}
+            subtitle={dotted(
+              order.patient && format.firstName(order.patient),
+              format.dayMonth(order.createdAt)
+            )}
+            trailing={order.refillDue && <StatusTag tone="warn" label={t('due')} />}
+            onPress={() => orderAgain(order)}
+          />
+        );
+      })}
+    </Card>
+  );
+};

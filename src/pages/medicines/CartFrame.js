@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { MONTHLY_DISCOUNT_PCT, REGULAR_DISCOUNT_PCT } from '../../../rules/pricing';
+import { useCityChoice } from '../../hooks/useCityChoice';
+import { SCREENS } from '../../screenNames';
+import { AppFrame } from '../../widgets/AppFrame';
+import { Button } from '../../widgets/Button';
+import { CityPrompt, CitySheet } from '../../widgets/CitySheet';
+import { EmptyState } from '../../widgets/EmptyState';
+import { QueryProblem } from '../../widgets/Loaded';
+import { Callout } from '../../widgets/Note';
+import { PageScroll } from '../../widgets/PageScroll';
+import { Skeleton } from '../../widgets/Skeleton';
+import { StepTrail } from '../../widgets/StepTrail';
+import { CartItems } from './CartItems';
+import { LeftOver } from './LeftOver';
+
+const STEPS = ['cart', 'review', 'pay'];
+
+const EmptyCart = () => {
+  const { t } = useTranslation('medicines', { keyPrefix: 'cart' });
+  const navigation = useNavigation();
+  const hint = t('emptyHint', { regular: REGULAR_DISCOUNT_PCT, monthly: MONTHLY_DISCOUNT_PCT });
+  return (
+    <PageScroll>
+      <EmptyState icon="cart" title={t('empty')} text={hint}>
+        <Button
+          kind="filled"
+          label={t('find')}
+          onPress={() => navigation.popTo(SCREENS.medicines)}
+        />
+      </EmptyState>
+    </PageScroll>
+  );
+};
+
+/** What the cart and checkout share: the steps, the lines, and what to show when nothing can be ordered. */
+export const CartFrame = ({ title, step, priced, footer, children }) => {
+  const { t } = useTranslation('medicines');
+  const cityChoice = useCityChoice();
+  const { lines, query, prices, quote } = priced;
+
+  if (lines.length === 0 || !cityChoice.cityId) {
+    return (
+      <AppFrame title={title}>
+        {lines.length === 0 ? <EmptyCart /> : <CityPrompt choice={cityChoice} />}
+      </AppFrame>
+    );
+  }
+
+  const trail = (
+    <StepTrail
+      labels={STEPS.map(name => t(`checkout.steps.${name}`))}
+      current={STEPS.indexOf(step)}
+    />
+  );
+  return (
+    <AppFrame title={title} toolbar={trail} footer={footer}>
+      <PageScroll>
+        <QueryProblem query={query} />
+        {prices && !quote ? (
+          <>
+            <Callout
+              tone="warn"
+              icon="pharmacy"
+              text={t('cart.nothingHere', { city: cityChoice.city?.name })}
+            />
+            <Button icon="place" label={t('changeCity')} onPress={cityChoice.open} />
+          </>
+        ) : (
+          <CartItems priced={priced} />
+        )}
+        {prices && <LeftOver priced={priced} />}
+        {children}
+        {!prices && !query.error && <Skeleton count={1} />}
+      </PageScroll>
+      <CitySheet choice={cityChoice} />
+    </AppFrame>
+  );
+};

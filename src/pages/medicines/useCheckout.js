@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { needsPrescription } from '../../../rules/medicines';
+import { api } from '../../api/api';
+import { usePlaceOrderMutation } from '../../api/orders';
+import { usePatientChoice } from '../../hooks/usePatientChoice';
+import { useRecordChoice } from '../../hooks/useRecordChoice';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useWalletChoice } from '../../hooks/useWalletChoice';
+import { choiceMade, linesOrdered, selectCart } from '../../reducers/cart';
+import { SCREENS } from '../../screenNames';
+import { useServices } from '../../services/ServicesContext';
+import { useAddressChoice } from './useAddressChoice';
+import { usePricedCart } from './usePricedCart';
+
+/** A prescription counts only for the member whose record it is. */
+const usePrescription = (memberId, items = []) => {
+  const dispatch = useDispatch();
+  const { prescription } = useSelector(selectCart);
+  const id = prescription && prescription.memberId === memberId ? prescription.id : undefined;
+  const choice = useRecordChoice({
+    memberId,
+    type: 'prescription',
+    onChoose: record => dispatch(choiceMade({ prescription: { id: record.id, memberId } })),
+  });
+  return {
+    id,
+    choice,
+    isNeeded: needsPrescription(items),
+    detach: () => dispatch(choiceMade({ prescription: null })),
+  };
+};
+
+/** Everything that an order needs, and `pay()`, which places it at the total on screen and no other. */
+export const useCheckout = () => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const priced = usePricedCart();
+  const { quote } = priced;
+  const patient = usePatientChoice({
+    memberId: useSelector(selectCart).memberId,
+    onChange: memberId => dispatch(choiceMade({ memberId })),
+  });
+  const address = useAddressChoice(priced.prices?.pharmacies);
+  const prescription = usePrescription(patient.member?.id, quote?.items ?? priced.lines);
+  const wallet = useWalletChoice(quote?.totalPaise ?? 0);
+  const { submit, problem } = useSubmit(usePlaceOrderMutation());
+
+  const showOrder = ({ id, items, payUrl }) => {
+    const [tabs] = navigation.getState().routes;
+    navigation.reset({
+      index: 1,
+      routes: [tabs, { name: SCREENS.order, params: { orderId: id } }],
+    });
+    dispatch(linesOrdered(items));
+    if (payUrl) device.openLink(payUrl);
+  };
+
+  const pay = async () => {
+    if (!(await patient.introduce())) return;
+    const { data: order, error } = await submit({
+      partnerId: quote.pharmacy.id,
+      items: quote.items.map(({ medicineId, qty, monthly }) => ({ medicineId, qty, monthly })),
+      totalPaise: quote.totalPaise,
+      memberId: patient.member.id,
+      address: address.text,
+      prescriptionRecordId: prescription.id,
+      useWallet: wallet.useWallet,
+    });
+    if (order) return showOrder(order);
+
+    // The saved prescription may have been deleted since it was attached.
+    if (['not_found', 'wrong_prescription'].includes(error.code)) prescription.detach();
+    if (error.status < 500) dispatch(api.util.invalidateTags(['Medicines']));
+  };
+
+  return { priced, patient, address, prescription, wallet, problem, pay };
+};

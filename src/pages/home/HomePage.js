@@ -14,6 +14,7 @@ import { Icon } from '../../widgets/Icon';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Tap } from '../../widgets/Tap';
 import { Text } from '../../widgets/Text';
+import { NextAppointment } from './NextAppointment';
 import { NoticesBell } from './NoticesBell';
 import { Tiles } from './Tiles';
 
@@ -52,6 +53,7 @@ export const HomePage = ({ navigation }) => {
         <Text variant="h1" role="heading" aria-level={1}>
           {user.name ? t('greetingByName', { name: format.firstName(user) }) : t('greeting')}
         </Text>
+        <NextAppointment />
         <Tiles onOpen={navigation.navigate} />
       </PageScroll>
       <CitySheet choice={cityChoice} />

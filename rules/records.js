@@ -19,3 +19,7 @@ export const typesSentBy = role => (role === 'concierge' ? ['bill'] : RECORD_TYP
 
 export const takesDocuments = ({ status, memberId }) =>
   Boolean(memberId) && !['cancelled', 'no_show'].includes(status);
+
+/** A phone's copy of a record can hold shares that have lapsed since. */
+export const liveSharesOf = ({ shares }, now) =>
+  shares.filter(({ expiresAt }) => new Date(expiresAt) > now);

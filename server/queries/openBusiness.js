@@ -1,11 +1,12 @@
 /** The orders and appointments that stand in the way of deleting a member or a record. */
+import { OPEN_ORDER_STATUSES } from '../../rules/orders.js';
 import { before, DAY } from '../../rules/time.js';
 import { sql } from '../database/sql.js';
 
 const findOpenOrder = (db, condition) =>
   db.one(sql`
     select id as order_id, number as order_number from orders
-    where ${condition} and status not in ('delivered', 'rejected', 'cancelled')
+    where ${condition} and status = any(${OPEN_ORDER_STATUSES})
     order by number limit 1`);
 
 export const findOpenOrderFor = (db, memberId) => findOpenOrder(db, sql`member_id = ${memberId}`);

@@ -50,7 +50,7 @@ export const findActiveDoctor = (db, id) =>
 /** The doctors whom a family has booked or shared with, latest first. */
 export const listOwnDoctors = (db, userId) =>
   db.all(sql`
-    select d.id, d.name, d.specialty, p.name as partner_name
+    select d.id, d.name, d.specialty, json_build_object('name', p.name) as partner
     from (
       select doctor_id, created_at as at from appointments where user_id = ${userId}
       union all

@@ -59,7 +59,7 @@ export const routes = [
     summary: 'The doctors whom the family has booked or shared with, latest first',
     roles: ['patient'],
     response: listOf(
-      output({ id, name: string, specialty: string, partnerName: nullable(string) })
+      output({ id, name: string, specialty: string, partner: output({ name: nullable(string) }) })
     ),
     handle: async ({ database }, { caller }) => ({
       items: await listOwnDoctors(database, caller.id),

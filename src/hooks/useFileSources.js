@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { examineFile, START_BYTES } from '../../rules/recordFiles';
 import { useServices } from '../services/ServicesContext';
 import { randomKey } from '../utilities/randomKey';
+import { titleFromFileName } from '../utilities/recordLabels';
 
 /**
  * The camera and the two pickers, for `<FileSources sources={…} />`. Files of the wrong size or type
- * are explained there; the rest go to `onFiles(files, refused)` as `{ id, uri, name, mime, sizeBytes }`.
+ * are explained there; the rest go to `onFiles(files, refused)` as `{ id, uri, name, title, mime, sizeBytes }`.
  */
 export const useFileSources = ({ multiple = false, onFiles }) => {
   const { device, files, pickers, views } = useServices();
@@ -15,7 +16,12 @@ export const useFileSources = ({ multiple = false, onFiles }) => {
 
   const examined = async file => {
     const start = await files.readStart(file.uri, START_BYTES);
-    return { ...file, ...examineFile({ ...file, start }), id: randomKey() };
+    return {
+      ...file,
+      ...examineFile({ ...file, start }),
+      id: randomKey(),
+      title: titleFromFileName(file.name),
+    };
   };
 
   const receive = async ({ status, files: picked = [] }) => {

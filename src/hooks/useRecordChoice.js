@@ -1,12 +1,11 @@
 import { addListener } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { indiaDate } from '../../rules/time';
 import { queueUpload } from '../actions/queueUpload';
 import { uploadSent } from '../reducers/uploads';
-import { isRecordOf, titleFromFileName } from '../utilities/recordLabels';
+import { isRecordOf } from '../utilities/findRecords';
 import { useAppLock } from './useAppLock';
 import { useFileSources } from './useFileSources';
 import { useNow } from './useNow';
@@ -17,7 +16,6 @@ import { useRecords, useThumbnailLoader, useUploadQueue } from './useRecords';
  * lock. Render `<RecordSheet choice={choice} />` and call `open()`.
  */
 export const useRecordChoice = ({ memberId, type, onChoose }) => {
-  const { t } = useTranslation('records');
   const dispatch = useDispatch();
   const now = useNow();
   const queue = useUploadQueue();
@@ -28,9 +26,8 @@ export const useRecordChoice = ({ memberId, type, onChoose }) => {
   const sources = useFileSources({
     onFiles: async ([file]) => {
       const fields = { memberId, type: type ?? 'other', date: indiaDate(now) };
-      const title = titleFromFileName(file.name) ?? t(`untitled.${fields.type}`);
       setUploadId(file.id);
-      const isQueued = await dispatch(queueUpload(file, { ...fields, title }));
+      const isQueued = await dispatch(queueUpload(file, fields));
       if (!isQueued) sources.refuse([{ ...file, code: 'file_unreadable' }]);
     },
   });

@@ -1,3 +1,4 @@
+import { extensionOf } from '../../rules/recordFiles';
 import { MAX_TITLE_LENGTH, MEGABYTE } from '../../rules/records';
 
 // What cameras, scanners and chat apps call a file.
@@ -11,31 +12,21 @@ const TYPE_WORDS = {
   report: /report|result|profile|\b(test|ecg|cbc)\b|रिपोर्ट/i,
 };
 
-/** A file's name as a title, or undefined if no person chose that name. */
+/** A file's name as a title, or '' if no person chose that name. */
 export const titleFromFileName = name => {
   const words = name
     .replace(/\.[a-z]{3,4}$/i, '')
     .replace(/[_\s]+/g, ' ')
     .trim();
-  return MACHINE_NAME.test(words) ? undefined : [...words].slice(0, MAX_TITLE_LENGTH).join('');
+  return MACHINE_NAME.test(words) ? '' : [...words].slice(0, MAX_TITLE_LENGTH).join('');
 };
 
-export const typeFromTitle = (title = '') =>
+export const typeFromTitle = title =>
   Object.keys(TYPE_WORDS).find(type => TYPE_WORDS[type].test(title));
+
+/** A name that any file system takes, also for a long title in Hindi. */
+export const fileNameOf = ({ title, mime }) =>
+  `${[...title.replace(/[\\/:*?"<>|#%]/g, '-')].slice(0, 60).join('')}.${extensionOf(mime)}`;
 
 export const sizeLabel = bytes =>
   bytes < MEGABYTE ? `${Math.ceil(bytes / 1024)} KB` : `${(bytes / MEGABYTE).toFixed(1)} MB`;
-
-export const isRecordOf = (record, { memberId, type }) =>
-  (!memberId || record.memberId === memberId) && (!type || record.type === type);
-
-const searchable = text => text.toLowerCase().replace(/[.,'’()/‐-―-]/g, '');
-
-/** The records that pass a filter and whose titles hold every word of `search`, in any order. */
-export const findRecords = (records, { search, ...filter }) => {
-  const words = searchable(search).split(/\s+/).filter(Boolean);
-  return records.filter(
-    record =>
-      isRecordOf(record, filter) && words.every(word => searchable(record.title).includes(word))
-  );
-};

@@ -7,13 +7,14 @@ import { Callout } from './Note';
 import { ProblemCard } from './ProblemCard';
 import { Meta } from './Text';
 
+export const RefusedFiles = ({ files }) =>
+  files.map(file => <ProblemCard key={file.id} title={file.name} problem={file} />);
+
 const Trouble = ({ sources: { status, refused = [], onOpenSettings } }) => {
   const { t } = useTranslation('records');
   return (
     <>
-      {refused.map(file => (
-        <ProblemCard key={file.id} title={file.name} problem={file} />
-      ))}
+      <RefusedFiles files={refused} />
       {['denied', 'failed'].includes(status) && (
         <Callout role="alert" tone="warn" icon="warning" text={t(`sources.${status}`)} />
       )}

@@ -9,8 +9,13 @@ import { Inline, Stack } from './Layout';
 import { RecordThumbnail } from './RecordThumbnail';
 import { Meta, Text } from './Text';
 
-/** A file that is about to be sent. The rest of the props are its title field's. */
-export const PickedFile = ({ file: { uri, name, mime, sizeBytes }, type, onRemove, ...field }) => {
+/** A file that is about to be sent. Left without a title, it takes its type's name. */
+export const PickedFile = ({
+  file: { uri, name, title, mime, sizeBytes },
+  type,
+  onRemove,
+  onChange,
+}) => {
   const { t } = useTranslation('records');
   return (
     <Card>
@@ -31,7 +36,8 @@ export const PickedFile = ({ file: { uri, name, mime, sizeBytes }, type, onRemov
         label={t('form.title')}
         placeholder={t(`untitled.${type}`)}
         maxLength={MAX_TITLE_LENGTH}
-        {...field}
+        value={title}
+        onChange={onChange}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findRecords } from '../utilities/recordLabels';
+import { findRecords } from '../utilities/findRecords';
 import { Card } from './Card';
 import { FileSources } from './FileSources';
 import { Loaded } from './Loaded';

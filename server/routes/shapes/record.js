@@ -41,6 +41,7 @@ export const record = output({
   fileKey: string,
   appointmentId: nullable(id),
   senderName: nullable(string),
+  revision: integer,
   createdAt: instant,
   shares: arrayOf(output(shareSummary)),
   patient: recordPatient,

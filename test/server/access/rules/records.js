@@ -1,32 +1,10 @@
 import { ROLES } from '../../../../rules/accounts.js';
-import { after, DAY } from '../../../../rules/time.js';
-import { insertRow } from '../../../support/make.js';
+import { makeVisit } from '../../../support/makeAppointments.js';
 import { makeRecord, makeShare, upload, uploadForm } from '../../../support/makeRecords.js';
 
 const STAFF = ['doctor', 'partner', 'concierge'];
 
-const visitOf = async ({ patient, doctorProfile, concierge }, world) => {
-  const start = after(world.clock.now(), DAY);
-  const visit = await insertRow(world, 'appointments', {
-    userId: patient.id,
-    memberId: patient.memberId,
-    kind: 'doctor',
-    mode: 'in_person',
-    start,
-    endsAt: start,
-    doctorId: doctorProfile.id,
-    partnerId: doctorProfile.partnerId,
-    listedPaise: 0,
-    pricePaise: 0,
-    createdAt: start,
-  });
-  await insertRow(world, 'conciergeTasks', {
-    appointmentId: visit.id,
-    type: 'registration',
-    agentId: concierge.id,
-  });
-  return visit;
-};
+const visitOf = ({ patient, doctorProfile }, world) => makeVisit(world, patient, doctorProfile);
 
 const ownRecord = async ({ patient }, role, world) => ({
   owned: true,

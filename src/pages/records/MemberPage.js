@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAddMemberMutation, useEditMemberMutation, useMembersQuery } from '../../api/members';
+import { useDeleteMemberMutation } from '../../api/records';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNow } from '../../hooks/useNow';
+import { useRecords } from '../../hooks/useRecords';
+import { useSubmit } from '../../hooks/useSubmit';
+import { findRecords } from '../../utilities/findRecords';
+import { AppFrame } from '../../widgets/AppFrame';
+import { Button } from '../../widgets/Button';
+import { Card } from '../../widgets/Card';
+import { ConfirmSheet, DiscardSheet } from '../../widgets/ConfirmSheet';
+import { Stack } from '../../widgets/Layout';
+import { MemberFields } from '../../widgets/MemberFields';
+import { PageScroll } from '../../widgets/PageScroll';
+import { ProblemCard } from '../../widgets/ProblemCard';
+import { useToast } from '../../widgets/Toast';
+import { MemberDetails } from './MemberDetails';
+import { memberFrom, useMemberForm } from './useMemberForm';
+
+const MemberDeletion = ({ member: { id, name }, onDeleted }) => {
+  const { t } = useTranslation('members');
+  const toast = useToast();
+  const { data: records } = useRecords();
+  const { submit, problem, clear } = useSubmit(useDeleteMemberMutation());
+  const [isAsking, setIsAsking] = useState(false);
+
+  const close = () => {
+    setIsAsking(false);
+    clear();
+  };
+  const remove = async () => {
+    if ((await submit({ id })).error) return;
+    close();
+    toast(t('deleted', { name }));
+    onDeleted();
+  };
+
+  return (
+    <>
+      <Button kind="danger" icon="delete" label={t('delete')} onPress={() => setIsAsking(true)} />
+      {isAsking && (
+        <ConfirmSheet
+          isDestructive
+          title={t('deleteTitle', { name })}
+          text={
+            records
+              ? t('deleteText', { count: findRecords(records, { memberId: id }).length })
+              : t('deleteAll')
+          }
+          confirmLabel={t('common:delete')}
+          problem={problem}
+          onConfirm={remove}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+};
+
+/** Adds a family member or, given a `memberId`, changes one. */
+export const MemberPage = ({ route }) => {
+  const { t } = useTranslation('members');
+  const id = route.params?.memberId;
+  const member = useMembersQuery().data?.find(each => each.id === id);
+  const form = useMemberForm(member);
+  const guard = useLeaveGuard(form.isDirty);
+  const [adding, editing] = [useAddMemberMutation(), useEditMemberMutation()];
+  const { submit, problem } = useSubmit(id ? editing : adding);
+
+  const save = async values => (await submit({ id, ...memberFrom(values) })).data && guard.leave();
+  const footer = (
+    <>
+      <ProblemCard problem={problem} />
+      <Button kind="filled" label={t('common:save')} onPress={() => form.submit(save)} />
+    </>
+  );
+
+  return (
+    <AppFrame title={t(id ? 'edit' : 'add')} footer={footer}>
+      <PageScroll>
+        <Card>
+          <Stack gap="medium">
+            <MemberFields form={form} now={useNow()} />
+          </Stack>
+        </Card>
+        <Card title={t('more')} meta={t('optional')}>
+          <Stack gap="medium">
+            <MemberDetails form={form} />
+          </Stack>
+        </Card>
+        {member && member.relation !== 'self' && (
+          <MemberDeletion member={member} onDeleted={guard.leave} />
+        )}
+      </PageScroll>
+      <DiscardSheet guard={guard} />
+    </AppFrame>
+  );
+};

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RECORD_TYPES } from '../../../rules/records';
+import { Chip, SideScroll } from '../../widgets/Chip';
+import { TabStrip } from '../../widgets/TabStrip';
+import { useMemberOptions } from './useMemberOptions';
+
+const EVERYTHING = { memberId: null, type: null, search: '' };
+
+export const useRecordFilter = members => {
+  const [filter, setFilter] = useState(EVERYTHING);
+  return {
+    ...filter,
+    // The chosen member may have been deleted since.
+    memberId: members?.find(({ id }) => id === filter.memberId)?.id ?? null,
+    set: changes => setFilter(current => ({ ...current, ...changes })),
+    clear: () => setFilter(EVERYTHING),
+  };
+};
+
+export const RecordFilters = ({ members, filter, hasTypes, onAddMember }) => {
+  const { t } = useTranslation('records');
+  const family = useMemberOptions(members);
+  const [{ label: name }] = family;
+  const chips =
+    members.length > 1
+      ? [{ value: null, label: t('common:all') }, ...family]
+      : [{ value: null, label: members[0].name ? t('self', { name }) : name }];
+
+  return (
+    <>
+      <SideScroll>
+        {chips.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            isSelected={value === filter.memberId}
+            onPress={() => filter.set({ memberId: value })}
+          />
+        ))}
+        <Chip icon="add" label={t('members:add')} onPress={onAddMember} />
+      </SideScroll>
+      {hasTypes && (
+        <TabStrip
+          label={t('form.type')}
+          options={[null, ...RECORD_TYPES].map(value => ({
+            value,
+            label: t(`types.${value ?? 'all'}`),
+          }))}
+          value={filter.type}
+          onChange={type => filter.set({ type })}
+        />
+      )}
+    </>
+  );
+};

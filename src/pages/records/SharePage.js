@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDoctorsInfiniteQuery } from '../../api/doctors';
+import { useOwnDoctorsQuery } from '../../api/shares';
+import { useAppLock } from '../../hooks/useAppLock';
+import { useRecord } from '../../hooks/useRecords';
+import { useSettled } from '../../hooks/useSettled';
+import { dotted } from '../../utilities/dotted';
+import { AppFrame } from '../../widgets/AppFrame';
+import { Card } from '../../widgets/Card';
+import { EmptyState } from '../../widgets/EmptyState';
+import { InitialsLeaf } from '../../widgets/Leaf';
+import { PagedList } from '../../widgets/PagedList';
+import { Row } from '../../widgets/Row';
+import { SearchField } from '../../widgets/SearchField';
+import { Text } from '../../widgets/Text';
+import { LockedPage } from './LockedPage';
+import { ShareSheet } from './ShareSheet';
+
+/** Whom to share a record with: the family's own doctors first, then all the others. */
+export const SharePage = ({ navigation, route }) => {
+  const { t } = useTranslation('records', { keyPrefix: 'share' });
+  const lock = useAppLock(useIsFocused());
+  const record = useRecord(route.params.recordId);
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState(null);
+  const q = useSettled(search.trim());
+  const doctors = useDoctorsInfiniteQuery({ q });
+  const { data: own = [] } = useOwnDoctorsQuery();
+
+  const rowOf = doctor => (
+    <Row
+      key={doctor.id}
+      leading={<InitialsLeaf name={doctor.name} />}
+      title={doctor.name}
+      subtitle={dotted(doctor.specialty, doctor.partner?.name)}
+      onPress={() => setChosen(doctor)}
+    />
+  );
+  const ownDoctors = q === '' && own.length > 0 && (
+    <>
+      <Card isList title={t('own')}>
+        {own.map(rowOf)}
+      </Card>
+      <Text variant="h4" role="heading" aria-level={2}>
+        {t('others')}
+      </Text>
+    </>
+  );
+
+  if (lock.isLocked) return <LockedPage lock={lock} />;
+  return (
+    <AppFrame
+      title={t('heading')}
+      toolbar={<SearchField label={t('search')} value={search} onChange={setSearch} />}
+    >
+      <PagedList
+        query={doctors}
+        header={ownDoctors}
+        renderItem={doctor => <Card isList>{rowOf(doctor)}</Card>}
+        empty={<EmptyState icon="doctor" title={t('none')} text={t('noneText')} />}
+      />
+      {chosen && record && (
+        <ShareSheet
+          record={record}
+          doctor={chosen}
+          onShared={navigation.goBack}
+          onClose={() => setChosen(null)}
+        />
+      )}
+    </AppFrame>
+  );
+};

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SHARE_DAYS } from '../../../rules/records';
+import { after, DAY } from '../../../rules/time';
+import { useShareRecordMutation } from '../../api/shares';
+import { useNow } from '../../hooks/useNow';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useFormat } from '../../localization/useFormat';
+import { ChoiceField } from '../../widgets/ChoiceBar';
+import { ConfirmSheet } from '../../widgets/ConfirmSheet';
+import { useToast } from '../../widgets/Toast';
+
+const TERMS = [1, 7, SHARE_DAYS.usual, 90];
+
+export const ShareSheet = ({ record, doctor: { id: doctorId, name }, onShared, onClose }) => {
+  const { t } = useTranslation('records', { keyPrefix: 'share' });
+  const format = useFormat();
+  const toast = useToast();
+  const { submit, problem } = useSubmit(useShareRecordMutation());
+  const [days, setDays] = useState(SHARE_DAYS.usual);
+  const date = format.date(after(useNow(), days * DAY));
+
+  const share = async () => {
+    if ((await submit({ recordId: record.id, doctorId, days })).error) return;
+    toast(t('done', { name }));
+    onClose();
+    onShared();
+  };
+
+  return (
+    <ConfirmSheet
+      title={t('confirmTitle', { name })}
+      text={t('confirmText', { title: record.title, date })}
+      confirmLabel={t('heading')}
+      problem={problem}
+      onConfirm={share}
+      onClose={onClose}
+    >
+      <ChoiceField
+        label={t('term')}
+        options={TERMS.map(count => ({ value: count, label: t('days', { count }) }))}
+        value={days}
+        onChange={setDays}
+      />
+    </ConfirmSheet>
+  );
+};

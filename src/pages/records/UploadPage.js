@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { indiaDate } from '../../../rules/time';
+import { queueUpload } from '../../actions/queueUpload';
+import { useMembersQuery } from '../../api/members';
+import { useFileSources } from '../../hooks/useFileSources';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNow } from '../../hooks/useNow';
+import { typeFromTitle } from '../../utilities/recordLabels';
+import { AppFrame } from '../../widgets/AppFrame';
+import { Button } from '../../widgets/Button';
+import { Card } from '../../widgets/Card';
+import { DiscardSheet } from '../../widgets/ConfirmSheet';
+import { FileSources, RefusedFiles } from '../../widgets/FileSources';
+import { Stack } from '../../widgets/Layout';
+import { PageScroll } from '../../widgets/PageScroll';
+import { PickedFile } from '../../widgets/PickedFile';
+import { useForm } from '../../widgets/useForm';
+import { RecordFields } from './RecordFields';
+
+/** Labels the files that were just picked, and queues them. It needs no connection. */
+export const UploadPage = ({ route: { params } }) => {
+  const { t } = useTranslation('records');
+  const dispatch = useDispatch();
+  const { data: members } = useMembersQuery();
+  const [files, setFiles] = useState(params.files);
+  const [refused, setRefused] = useState(params.refused);
+  const guard = useLeaveGuard(files.length > 0);
+  const sources = useFileSources({
+    multiple: true,
+    onFiles: more => setFiles(current => [...current, ...more]),
+  });
+  const form = useForm({
+    memberId: params.memberId ?? members?.[0].id,
+    type: params.type ?? typeFromTitle(params.files[0].title) ?? 'prescription',
+    date: indiaDate(useNow()),
+  });
+
+  const save = async () => {
+    const unkept = [];
+    for (const file of files) {
+      if (!(await dispatch(queueUpload(file, form.values)))) unkept.push(file);
+    }
+    if (unkept.length === 0) return guard.leave();
+    setFiles(unkept);
+    return setRefused(unkept.map(file => ({ ...file, code: 'file_unreadable' })));
+  };
+
+  return (
+    <AppFrame
+      title={t('form.heading')}
+      footer={
+        members &&
+        files.length > 0 && (
+          <Button kind="filled" label={t('form.save', { count: files.length })} onPress={save} />
+        )
+      }
+    >
+      <PageScroll>
+        <RefusedFiles files={refused} />
+        {files.map(file => (
+          <PickedFile
+            key={file.id}
+            file={file}
+            type={form.values.type}
+            onChange={title =>
+              setFiles(files.map(each => (each === file ? { ...file, title } : each)))
+            }
+            onRemove={() => setFiles(files.filter(each => each !== file))}
+          />
+        ))}
+        <Card>
+          <Stack gap="medium">
+            <RecordFields form={form} />
+          </Stack>
+        </Card>
+        <Card title={t('form.more')}>
+          <FileSources isSecondary sources={sources} />
+        </Card>
+      </PageScroll>
+      <DiscardSheet guard={guard} />
+    </AppFrame>
+  );
+};

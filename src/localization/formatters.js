@@ -36,6 +36,8 @@ export const formattersFor = (i18n, language = i18n.language) => {
     weekday: as('EEE'),
     dayOfMonth: as('d'),
     month: as('MMM'),
+    monthName: as('MMMM'),
+    monthInitial: as('MMMMM'),
     dayMonth: as('d MMM'),
     date: as('d MMM yyyy'),
     monthYear: as('MMMM yyyy'),

@@ -38,3 +38,6 @@ export const {
     moveOrder: build.mutation({ query: sending('post', '/orders/:id/status'), ...changing }),
   }),
 });
+
+/** What is cached of an order, without asking for it. */
+export const useKnownOrder = api.endpoints.order.useQueryState;

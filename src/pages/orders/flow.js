@@ -1,1 +1,4 @@
-export const ordersFlow = {};
+import { SCREENS } from '../../screenNames';
+import { OrderPage } from './OrderPage';
+
+export const ordersFlow = { screens: { [SCREENS.order]: OrderPage } };

@@ -1,1 +1,13 @@
-export const pharmacyFlow = {};
+import { SCREENS } from '../../screenNames';
+import { OrdersPage } from './OrdersPage';
+
+export const pharmacyFlow = {
+  tabs: [
+    {
+      name: SCREENS.pharmacyOrders,
+      component: OrdersPage,
+      icon: 'orders',
+      labelKey: 'pharmacy:tab',
+    },
+  ],
+};

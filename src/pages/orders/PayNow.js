@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { processorShare } from '../../../rules/payments';
+import { msUntil, SECOND } from '../../../rules/time';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
+import { useFormat } from '../../localization/useFormat';
+import { useServices } from '../../services/ServicesContext';
+import { Button } from '../../widgets/Button';
+import { Meta } from '../../widgets/Text';
+import { useToast } from '../../widgets/Toast';
+
+/** The footer of an unpaid order: the time that is left, and the way back to its payment page. */
+export const PayNow = ({ order }) => {
+  const { t } = useTranslation('orders');
+  const format = useFormat();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const { device } = useServices();
+  const seconds = Math.floor(msUntil(order.payBy, useNow(SECOND)) / SECOND);
+  const hindrance = (seconds <= 0 && t('payLapsed')) || (!order.payUrl && t('noLink'));
+
+  const pay = async () => {
+    if (!(await device.openLink(order.payUrl))) toast(t('notOpened'));
+  };
+
+  return (
+    <>
+      <Meta align="center">{hindrance || t('payWithin', { left: format.duration(seconds) })}</Meta>
+      <Button
+        kind="filled"
+        icon="lock"
+        label={t('payNow', { amount: format.rupees(processorShare(order)) })}
+        disabled={!isOnline || Boolean(hindrance)}
+        onPress={pay}
+      />
+    </>
+  );
+};

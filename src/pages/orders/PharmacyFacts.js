@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '../../hooks/useNow';
+import { useFormat } from '../../localization/useFormat';
+import { useServices } from '../../services/ServicesContext';
+import { Card } from '../../widgets/Card';
+import { Facts } from '../../widgets/Facts';
+import { Stack } from '../../widgets/Layout';
+import { Row } from '../../widgets/Row';
+
+/** Who fills an order, for whom and where to. */
+export const PharmacyFacts = ({ order: { partner, member, address } }) => {
+  const { t } = useTranslation('orders');
+  const format = useFormat();
+  const now = useNow();
+  const { device } = useServices();
+
+  return (
+    <Card isList title={partner.name}>
+      <Stack padding="medium">
+        <Facts
+          facts={[
+            { label: t('licence'), value: partner.licenceNo },
+            { label: t('patient'), value: member && format.nameAndAge(member, now) },
+            { label: t('address'), value: address },
+          ]}
+        />
+      </Stack>
+      <Row
+        icon="call"
+        title={t('call')}
+        trailing={format.phone(partner.phone)}
+        hasChevron={false}
+        onPress={() => device.openLink(`tel:${partner.phone}`)}
+      />
+    </Card>
+  );
+};

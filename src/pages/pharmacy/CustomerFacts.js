@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../localization/useFormat';
+import { useServices } from '../../services/ServicesContext';
+import { dotted } from '../../utilities/dotted';
+import { Facts } from '../../widgets/Facts';
+import { Stack } from '../../widgets/Layout';
+import { Row } from '../../widgets/Row';
+
+/** Who an order is for and where it goes. A patient with a phone of their own can be called too. */
+export const CustomerFacts = ({ order: { member, contact, address }, now }) => {
+  const { t } = useTranslation('pharmacy');
+  const format = useFormat();
+  const { device } = useServices();
+  const patient =
+    member?.name &&
+    dotted(format.nameAndAge(member, now), member.sex && t(`common:sexes.${member.sex}`));
+  const callable = [contact, member?.phone !== contact?.phone && member].filter(
+    person => person?.phone
+  );
+
+  return (
+    <>
+      <Stack padding="medium">
+        <Facts
+          facts={[
+            { label: t('orders:patient'), value: patient ?? t('unnamed'), bold: true },
+            { label: t('allergies'), value: member?.allergies, bold: true, color: 'danger' },
+            { label: t('orders:address'), value: address },
+          ]}
+        />
+      </Stack>
+      {callable.map(person => (
+        <Row
+          key={person.phone}
+          isZebra
+          icon="call"
+          title={person.name ? t('call', { name: format.firstName(person) }) : t('callCustomer')}
+          trailing={format.phone(person.phone)}
+          hasChevron={false}
+          onPress={() => device.openLink(`tel:${person.phone}`)}
+        />
+      ))}
+    </>
+  );
+};

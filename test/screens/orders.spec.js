@@ -1,0 +1,54 @@
+import { TEST_LOGINS } from '../../dev/demo/testLogins.js';
+import { TABLET } from '../journeys/support/journey.js';
+import { makeCashback } from '../support/makeCashback.js';
+import { makeOrder, makeShop } from '../support/makeOrders.js';
+import { capture } from './support/capture.js';
+import { tour } from './support/tour.js';
+
+tour('the pharmacy’s orders', async ({ open, world }) => {
+  const suma = await open(TEST_LOGINS.pharmacy);
+  await suma.sees('K-');
+  await capture(suma, 'pharmacy-orders', { withStates: true });
+  await suma.tap(/Zoya.*New/);
+  await capture(suma, 'pharmacy-order');
+  await suma.tap('Reject');
+  await capture(suma, 'pharmacy-reject');
+  await suma.tap('Go back');
+
+  await suma.page.setViewportSize(TABLET);
+  await capture(suma, 'pharmacy-tablet', { withStates: true });
+  await suma.tap(/^Closed/);
+  await suma.tap(/Rejected/);
+  await capture(suma, 'pharmacy-tablet-closed');
+
+  const newcomer = await open((await makeShop(world)).chemist);
+  await newcomer.sees('No orders yet');
+  await capture(newcomer, 'pharmacy-empty');
+});
+
+tour('the wallet', async ({ open, world }) => {
+  const { patient, pharmacy } = await makeShop(world);
+  const meera = await open(patient);
+  await meera.openTab('Wallet');
+  await meera.sees('No cash back yet');
+  await capture(meera, 'wallet-empty');
+
+  await makeCashback(world, patient, { cashbackPaise: 10000 });
+  await makeCashback(world, patient, { start: '2027-01-08T10:30:00+05:30' });
+  await makeOrder(world, patient, pharmacy, {
+    useWallet: true,
+    status: 'rejected',
+    reason: 'Out of stock',
+  });
+  await meera.returnToApp();
+  await meera.sees('Returned to wallet');
+  await capture(meera, 'wallet', { withStates: true });
+
+  await meera.tap(/Returned to wallet/);
+  await capture(meera, 'order-refunded');
+  await makeOrder(world, patient, pharmacy, { useWallet: true, status: 'pending_payment' });
+  await meera.tap('Back');
+  await meera.sees('₹100 of');
+  await meera.tap(/Spent at checkout/);
+  await capture(meera, 'order-unpaid', { withStates: true });
+});

@@ -27,7 +27,7 @@ const TASKS_IN = {
 
 /** Who, where, when, the phone and the amount, for the visits of some tasks. Nothing medical. */
 const visitsWith = tasks => sql`
-  select a.id, a.kind, a.status, a.start, a.ends_at, a.price_paise,
+  select a.id, a.kind, a.status, a.start, a.ends_at, a.price_paise, a.member_id,
     m.name as patient_name, m.phone as patient_phone,
     u.name as contact_name, u.phone as contact_phone,
     (select name from doctors where id = a.doctor_id) as doctor_name,

@@ -38,8 +38,8 @@ export const listOwnLabPrices = (db, partnerId, { listed, q, after, limit }) =>
   selectPage(
     db,
     sql`
-      select id, name, kind, test.offer as test_offer,
-        mrp_paise, discount_pct, available, price.offer
+      select id, name, kind, mrp_paise, discount_pct, available, price.offer,
+        test.offer and (select offer from partners where id = ${partnerId}) as offer_allowed
       from lab_tests test left join lab_prices price on test_id = id and partner_id = ${partnerId}
       where test_id is ${when(listed, sql`not`)} null ${mentions(sql`name || ' ' || code`, q)}`,
     { by: BY_NAME, after, limit }

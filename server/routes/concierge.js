@@ -33,6 +33,7 @@ const particulars = {
   start: instant,
   endsAt: instant,
   pricePaise: integer,
+  memberId: nullable(id),
   patientName: nullable(string),
   patientPhone: nullable(string),
   contactName: nullable(string),

@@ -40,7 +40,7 @@ const labPrice = output({
   id,
   name: string,
   kind: string,
-  testOffer: boolean,
+  offerAllowed: boolean,
   mrpPaise: nullable(integer),
   discountPct: nullable(integer),
   available: nullable(boolean),

@@ -21,7 +21,7 @@ export const {
     setOffer: build.mutation({
       query: sending('patch', '/partner'),
       onQueryStarted: showSwitched,
-      invalidatesTags: ['Partner', 'Stock'],
+      invalidatesTags: ['Partner', 'Stock', 'LabPrices'],
     }),
     ownDoctors: build.infiniteQuery({ ...pagesOf('/partner/doctors'), providesTags: ['Doctors'] }),
     setFees: build.mutation({

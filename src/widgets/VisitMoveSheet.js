@@ -45,11 +45,13 @@ export const VisitMoveSheet = ({ move, appointment, now, ...rest }) => {
       </ConfirmSheet>
     );
   }
+
+  const refund = kind === 'tele' ? t('refunds', { amount: format.rupees(pricePaise) }) : '';
   return (
-    <ReasonSheet reasons={REASONS[kind].map(reason => t(`reasons.${reason}`))} {...sheet}>
-      {kind === 'tele' && (
-        <Callout icon="refund" text={t('refunds', { amount: format.rupees(pricePaise) })} />
-      )}
-    </ReasonSheet>
+    <ReasonSheet
+      {...sheet}
+      text={`${sheet.text} ${refund}`.trim()}
+      reasons={REASONS[kind].map(reason => t(`reasons.${reason}`))}
+    />
   );
 };

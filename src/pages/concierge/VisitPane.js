@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { nextTask } from '../../../rules/concierge';
+import { takesDocuments } from '../../../rules/records';
+import { useClaimVisitMutation, useMarkTaskMutation } from '../../api/concierge';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useUser } from '../../hooks/useUser';
+import { useFormat } from '../../localization/useFormat';
+import { SCREENS } from '../../screenNames';
+import { Button } from '../../widgets/Button';
+import { Divided, Strip } from '../../widgets/Card';
+import { Note } from '../../widgets/Note';
+import { ProblemCard } from '../../widgets/ProblemCard';
+import { DetailPane } from '../../widgets/SplitView';
+import { ProgressTag } from './ProgressTag';
+import { TaskRow } from './TaskRow';
+import { VisitFacts } from './VisitFacts';
+
+export const VisitPane = ({ visit, now, onChanged, onClose }) => {
+  const { t } = useTranslation('concierge');
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const user = useUser();
+  const isOnline = useIsOnline();
+  const claim = useSubmit(useClaimVisitMutation());
+  const mark = useSubmit(useMarkTaskMutation());
+  const isQueued = Boolean(nextTask(visit)) && nextTask(visit).agentId !== user.id;
+  const show = ({ data }) => data && onChanged(data);
+
+  const action = isQueued
+    ? { kind: 'filled', label: t('take'), onPress: () => claim.submit({ id: visit.id }).then(show) }
+    : {
+        icon: 'attach',
+        label: t('attachBill'),
+        onPress: () => navigate(SCREENS.attachDocument, { appointmentId: visit.id, type: 'bill' }),
+      };
+  const footer = (
+    <>
+      <ProblemCard problem={claim.problem ?? mark.problem} />
+      {!isOnline && <Note icon="offline" text={format.problem({ code: 'offline' })} />}
+      {isQueued || takesDocuments(visit) ? (
+        <Button disabled={!isOnline} {...action} />
+      ) : (
+        <Note text={t('noBill')} />
+      )}
+    </>
+  );
+
+  return (
+    <DetailPane
+      title={visit.patientName ?? t('desk:formerPatient')}
+      tag={<ProgressTag visit={visit} now={now} />}
+      meta={t(`kinds.${visit.kind}`)}
+      footer={footer}
+      onClose={onClose}
+    >
+      <VisitFacts visit={visit} now={now} />
+      <Strip title={t('tasks.title')} meta={t(isQueued ? 'tasks.takeFirst' : 'tasks.tick')} />
+      <Divided>
+        {visit.tasks.map(task => (
+          <TaskRow
+            key={task.id}
+            task={task}
+            visit={visit}
+            now={now}
+            disabled={!isOnline || mark.isBusy || task.agentId !== user.id}
+            onChange={status => mark.submit({ id: task.id, status }).then(show)}
+          />
+        ))}
+      </Divided>
+    </DetailPane>
+  );
+};

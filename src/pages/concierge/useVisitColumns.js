@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { nextTask, taskDueAt } from '../../../rules/concierge';
+import { useFormat } from '../../localization/useFormat';
+import { Meta } from '../../widgets/Text';
+import { TwoLines } from '../../widgets/TwoLines';
+import { useIsTablet } from '../../widgets/useIsTablet';
+import { ProgressTag } from './ProgressTag';
+
+/** When the next task is due or, with none left, when the visit was. */
+const dueAt = visit => (nextTask(visit) ? taskDueAt(nextTask(visit), visit) : visit.start);
+
+export const useVisitColumns = now => {
+  const { t } = useTranslation('concierge');
+  const format = useFormat();
+  const isTablet = useIsTablet();
+
+  return [
+    isTablet && {
+      title: t('columns.due'),
+      width: 96,
+      cell: visit => (
+        <TwoLines
+          title={format.time(dueAt(visit))}
+          subtitle={format.relativeDay(dueAt(visit), now)}
+        />
+      ),
+    },
+    {
+      title: t('columns.visit'),
+      cell: visit => (
+        <>
+          <TwoLines
+            title={visit.patientName ?? t('desk:formerPatient')}
+            subtitle={visit.partner.name}
+          />
+          {!isTablet && <Meta color="ink">{format.moment(dueAt(visit), now)}</Meta>}
+        </>
+      ),
+    },
+    {
+      title: t('columns.next'),
+      width: 120,
+      cell: visit => (
+        <>
+          <ProgressTag visit={visit} now={now} />
+          <Meta>{nextTask(visit) && t(`tasks.${nextTask(visit).type}.title`)}</Meta>
+        </>
+      ),
+    },
+  ];
+};

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../localization/useFormat';
+import { dotted } from '../../utilities/dotted';
+import { Facts } from '../../widgets/Facts';
+
+export const BookingFacts = ({
+  booking: { start, member, contact, doctor, labTest, tasks },
+  now,
+}) => {
+  const { t } = useTranslation('desk');
+  const format = useFormat();
+  const done = tasks.filter(({ status }) => status === 'done').length;
+
+  return (
+    <Facts
+      facts={[
+        { label: t('facts.when'), value: format.moment(start, now), bold: true },
+        { label: t('facts.doctor'), value: dotted(doctor?.name, doctor?.specialty) },
+        { label: t('facts.test'), value: labTest?.name },
+        member && {
+          label: t('columns.patient'),
+          value: dotted(
+            format.nameAndAge(member, now),
+            member.sex && t(`common:sexes.${member.sex}`),
+            member.phone && format.phone(member.phone)
+          ),
+        },
+        { label: t('facts.allergies'), value: member?.allergies, color: 'danger', bold: true },
+        contact && {
+          label: t('facts.contact'),
+          value: dotted(contact.name, format.phone(contact.phone)),
+        },
+        tasks.length > 0 && {
+          label: t('facts.concierge'),
+          value: dotted(
+            tasks.at(-1).agentName ?? t('facts.unassigned'),
+            t('facts.tasksDone', { done, total: tasks.length })
+          ),
+        },
+      ]}
+    />
+  );
+};

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { indiaDate } from '../../../rules/time';
+import { useAppointmentsInfiniteQuery } from '../../api/appointments';
+import { useNow } from '../../hooks/useNow';
+import { usePolling } from '../../hooks/usePolling';
+import { EmptyState } from '../../widgets/EmptyState';
+import { PagedTable } from '../../widgets/PagedList';
+import { SplitView } from '../../widgets/SplitView';
+import { BookingPane } from './BookingPane';
+import { DeskFrame } from './DeskFrame';
+import { ListTools } from './ListTools';
+import { NothingHere } from './NothingHere';
+import { useBookingColumns } from './useBookingColumns';
+import { useSearch } from './useSearch';
+
+const VIEWS = {
+  new: () => ({ status: 'booked' }),
+  today: now => ({ date: indiaDate(now) }),
+  upcoming: () => ({ when: 'upcoming' }),
+  past: () => ({ when: 'past' }),
+};
+
+export const DeskBookingsPage = () => {
+  const { t } = useTranslation('desk');
+  const now = useNow();
+  const [view, setView] = useState('new');
+  const [selected, setSelected] = useState(null);
+  const { search, q } = useSearch(t('search.patient'));
+  const query = useAppointmentsInfiniteQuery({ ...VIEWS[view](now), q }, usePolling());
+  const columns = useBookingColumns(now);
+
+  const counts = query.data?.pages[0].counts ?? {};
+  const options = Object.keys(VIEWS).map(value => ({
+    value,
+    label: t(`views.${value}`, { context: counts[value] > 0 && 'counted', n: counts[value] }),
+  }));
+
+  return (
+    <DeskFrame>
+      <SplitView
+        detail={
+          selected && (
+            <BookingPane key={selected.id} known={selected} onClose={() => setSelected(null)} />
+          )
+        }
+        hint={
+          <EmptyState icon="bookings" tone="info" title={t('hint.title')} text={t('hint.text')} />
+        }
+      >
+        <ListTools
+          filter={{ label: t('views.label'), options, value: view, onChange: setView }}
+          search={search}
+        />
+        <PagedTable
+          query={query}
+          columns={columns}
+          selectedId={selected?.id}
+          onSelect={setSelected}
+          empty={<NothingHere list={view} icon="bookings" q={q} />}
+        />
+      </SplitView>
+    </DeskFrame>
+  );
+};

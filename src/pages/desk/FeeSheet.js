@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { isTeleFee } from '../../../rules/fees';
+import { useSetFeesMutation } from '../../api/partner';
+import { useSubmit } from '../../hooks/useSubmit';
+import { Field } from '../../widgets/Field';
+import { FormSheet } from '../../widgets/FormSheet';
+import { Note } from '../../widgets/Note';
+import { useForm } from '../../widgets/useForm';
+import { asTyped, PRICE_LIMITS, readPrice, rupeeInput } from './typedPrices';
+
+const feesOf = ({ fee, teleFee }) => ({
+  feePaise: readPrice(fee),
+  teleFeePaise: readPrice(teleFee.trim() || '0'),
+});
+
+export const FeeSheet = ({ doctor, onClose }) => {
+  const { t } = useTranslation('desk');
+  const { submit, problem } = useSubmit(useSetFeesMutation());
+  const stored = { fee: asTyped(doctor.feePaise), teleFee: asTyped(doctor.teleFeePaise || null) };
+  const form = useForm(stored, values => {
+    const { feePaise, teleFeePaise } = feesOf(values);
+    return {
+      fee: feePaise === null && t('badAmount', PRICE_LIMITS),
+      teleFee:
+        (teleFeePaise === null || !isTeleFee(teleFeePaise)) && t('fees.badTele', PRICE_LIMITS),
+    };
+  });
+
+  const save = async values => {
+    const { error } = await submit({ id: doctor.id, ...feesOf(values) });
+    if (!error) onClose();
+  };
+
+  return (
+    <FormSheet title={doctor.name} form={form} problem={problem} onSave={save} onClose={onClose}>
+      <Field label={t('fees.visit')} {...rupeeInput} {...form.field('fee')} />
+      <Field
+        label={t('fees.tele')}
+        hint={t('fees.teleHint')}
+        {...rupeeInput}
+        {...form.field('teleFee')}
+      />
+      <Note text={t('priceStays')} />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../localization/useFormat';
+import { AppointmentStatus } from '../../widgets/AppointmentStatus';
+import { Meta, Text } from '../../widgets/Text';
+import { TwoLines } from '../../widgets/TwoLines';
+import { useIsTablet } from '../../widgets/useIsTablet';
+
+export const useBookingColumns = now => {
+  const { t } = useTranslation('desk');
+  const format = useFormat();
+  const isTablet = useIsTablet();
+
+  return [
+    isTablet && {
+      title: t('columns.time'),
+      width: 96,
+      cell: ({ start }) => (
+        <TwoLines title={format.time(start)} subtitle={format.relativeDay(start, now)} />
+      ),
+    },
+    {
+      title: t('columns.patient'),
+      cell: ({ member, doctor, labTest, start }) => (
+        <>
+          <Text bold>{member?.name ?? t('formerPatient')}</Text>
+          {!isTablet && <Meta color="ink">{format.moment(start, now)}</Meta>}
+          <Meta>{(doctor ?? labTest).name}</Meta>
+        </>
+      ),
+    },
+    isTablet && {
+      title: t('columns.amount'),
+      width: 80,
+      isNumber: true,
+      cell: ({ pricePaise }) => <Text variant="h4">{format.rupees(pricePaise)}</Text>,
+    },
+    {
+      title: t('columns.status'),
+      width: 112,
+      cell: ({ status }) => <AppointmentStatus status={status} />,
+    },
+  ];
+};

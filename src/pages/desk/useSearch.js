@@ -1,0 +1,9 @@
+import { useState } from 'react';
+
+import { useSettled } from '../../hooks/useSettled';
+
+/** The props of a SearchField, and the `q` to ask the server for. */
+export const useSearch = label => {
+  const [value, onChange] = useState('');
+  return { search: { label, value, onChange }, q: useSettled(value.trim()) };
+};

@@ -1,0 +1,15 @@
+import { Divider } from 'react-native-paper';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button } from '../../widgets/Button';
+import { Stack } from '../../widgets/Layout';
+
+/** The button at the foot of a card, for a change that needs a connection. */
+export const CardAction = button => (
+  <>
+    <Divider bold />
+    <Stack padding="medium">
+      <Button disabled={!useIsOnline()} {...button} />
+    </Stack>
+  </>
+);

@@ -1,0 +1,1 @@
+export const MODE_ICONS = { in_person: 'hospital', video: 'video', audio: 'call', lab: 'lab' };

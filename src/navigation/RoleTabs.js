@@ -12,11 +12,11 @@ import { flowsFor } from './flowsFor';
 const Tabs = createBottomTabNavigator();
 
 /** A tab that is not in front keeps its state, out of reach of the keyboard and screen readers. */
-const TabScene = ({ children }) => {
+const TabScene = ({ userName, children }) => {
   const isAboveTabBar = !useIsTablet();
   return (
     <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>
-      <PlacementContext value={{ isAboveTabBar }}>{children}</PlacementContext>
+      <PlacementContext value={{ isAboveTabBar, userName }}>{children}</PlacementContext>
     </View>
   );
 };
@@ -33,7 +33,7 @@ export const RoleTabs = () => {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <TabScene userName={user.name}>{children}</TabScene>}
       tabBar={({ state, navigation }) => (
         <TabBar
           tabs={tabs}

@@ -7,13 +7,14 @@ import { ConnectionBadge } from './ConnectionBadge';
 import { PlacementContext } from './frameContexts';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
-import { Meta, TextOr } from './Text';
+import { InitialsLeaf } from './Leaf';
+import { Meta, Text, TextOr } from './Text';
 import { useIsTablet } from './useIsTablet';
 
-/** Back, title, sync status and any `actions`. The `subtitle` shows where there is room for it. */
+/** Back, title, sync status and any `actions`. A tablet adds the `subtitle` and who is signed in. */
 export const FrameHeader = ({ title, subtitle, actions, isPlain }) => {
   const { t } = useTranslation();
-  const { onBack } = use(PlacementContext);
+  const { onBack, userName } = use(PlacementContext);
   const isTablet = useIsTablet();
 
   return (
@@ -29,6 +30,12 @@ export const FrameHeader = ({ title, subtitle, actions, isPlain }) => {
         {isTablet && <Meta>{subtitle}</Meta>}
       </Inline>
       {!isPlain && <ConnectionBadge />}
+      {isTablet && userName && (
+        <Inline style={styles.user}>
+          <InitialsLeaf name={userName} size={40} />
+          <Text bold>{userName}</Text>
+        </Inline>
+      )}
       {actions}
     </Inline>
   );
@@ -37,5 +44,6 @@ export const FrameHeader = ({ title, subtitle, actions, isPlain }) => {
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: spacing.large },
   withBack: { paddingLeft: spacing.tiny },
+  user: { marginLeft: spacing.huge },
   withActions: { paddingRight: spacing.tiny },
 });

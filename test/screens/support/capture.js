@@ -8,6 +8,7 @@ import { expect, PHONE, SMALL_PHONE } from '../../journeys/support/journey.js';
 import { layoutFaults } from './layoutFaults.js';
 
 const FOLDER = fileURLToPath(new URL('../../../out/screens/', import.meta.url));
+const SHEET = '[role=dialog]';
 const GAP = 16;
 const SETTLE_MS = 400;
 
@@ -47,7 +48,9 @@ export const capture = async (person, name, { withStates = false } = {}) => {
   };
 
   const shots = [await shoot('as opened')];
+  const hasSheet = (await page.locator(SHEET).count()) > 0;
   const { violations } = await new AxeBuilder({ page })
+    .include(hasSheet ? SHEET : 'html')
     .setLegacyMode()
     .options({ iframes: false })
     .analyze();

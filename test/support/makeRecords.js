@@ -1,4 +1,8 @@
+import { readdir, rename } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { indiaDate } from '../../rules/time.js';
+import { sql } from '../../server/database/sql.js';
 import { addRecord } from '../../server/operations/records/addRecord.js';
 
 /** A one-page PDF that says `text`. */
@@ -55,3 +59,29 @@ export const upload = async (user, url, fields, moreHeaders) => {
   const { body, headers } = await uploadForm(fields);
   return user.post(url, body, { ...headers, ...moreHeaders });
 };
+
+/** The bytes of a copy of a record, through a link that `user` asks for. */
+export const download = async (world, user, { id }, copy = 'original') =>
+  world.anyone.get((await user.get(`/records/${id}/link?copy=${copy}`)).url);
+
+/** The paths of the files in a world's store, or of one record's. */
+export const storedFiles = async ({ settings }, { fileKey = '' } = {}) => {
+  const entries = await readdir(settings.filesDir, { recursive: true, withFileTypes: true });
+  return entries
+    .filter(entry => entry.isFile() && entry.name.startsWith(fileKey))
+    .map(({ parentPath, name }) => join(parentPath, name));
+};
+
+/** Runs `work` while the store's folder is gone, as when its disk is not mounted. */
+export const withStoreDown = async ({ settings: { filesDir } }, work) => {
+  await rename(filesDir, `${filesDir}-away`);
+  await work().finally(() => rename(`${filesDir}-away`, filesDir));
+};
+
+/** Rows with no files, titled "Sugar reading 1" and so on, two a day going back from today. */
+export const makeManyRecords = ({ database, clock }, patient, count) =>
+  database.run(sql`
+    insert into records (owner_id, member_id, title, type, date, file_key, mime, size_bytes, created_at)
+    select ${patient.id}, ${patient.memberId}, 'Sugar reading ' || n, 'report',
+      ${indiaDate(clock.now())}::date - n / 2, gen_random_uuid(), 'application/pdf', 1000, ${clock.now()}
+    from generate_series(1, ${count}::int) n`);

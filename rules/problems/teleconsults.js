@@ -17,7 +17,7 @@ export const teleconsultProblems = {
   not_a_tele_slot: {
     status: 409,
     en: 'That time is not for teleconsults. Pick a video or audio slot.',
-    hi: 'यह समय ऑनलाइन परामर्श के लिए नहीं है। वीडियो या ऑडियो का समय चुनें।',
+    hi: 'यह समय टेली-परामर्श के लिए नहीं है। वीडियो या ऑडियो का समय चुनें।',
   },
   audio_only_slot: {
     status: 409,
@@ -32,6 +32,6 @@ export const teleconsultProblems = {
   no_tele_fee: {
     status: 409,
     en: 'Set a teleconsult fee before offering teleconsults.',
-    hi: 'ऑनलाइन परामर्श देने से पहले उसकी फ़ीस तय करें।',
+    hi: 'टेली-परामर्श देने से पहले उसकी फ़ीस तय करें।',
   },
 };

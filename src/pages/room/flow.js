@@ -1,1 +1,4 @@
-export const roomFlow = {};
+import { SCREENS } from '../../screenNames';
+import { RoomPage } from './RoomPage';
+
+export const roomFlow = { screens: { [SCREENS.room]: RoomPage } };

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { SECOND } from '../../rules/time';
+import { useSharesInfiniteQuery } from '../api/shares';
+import { SCREENS } from '../screenNames';
+import { useNow } from './useNow';
+import { usePolling } from './usePolling';
+
+/** The props of PatientNotes. Shares are asked for often, since a patient makes them during a call. */
+export const usePatientNotes = appointment => {
+  const { memberId } = appointment;
+  const { navigate } = useNavigation();
+
+  return {
+    appointment,
+    now: useNow(),
+    shares: useSharesInfiniteQuery({ memberId }, { ...usePolling(5 * SECOND), skip: !memberId }),
+    onOpen: recordId => navigate(SCREENS.document, { recordId }),
+  };
+};

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { roomState } from '../../../rules/teleconsults';
+import { useAppointmentsInfiniteQuery } from '../../api/appointments';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePolling } from '../../hooks/usePolling';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
+import { useFormat } from '../../localization/useFormat';
+import { Button } from '../../widgets/Button';
+import { Callout } from '../../widgets/Note';
+import { useItems } from '../../widgets/PagedList';
+
+/** The call that needs the doctor most: one whose patient is waiting, else one not yet joined. */
+export const NextCall = ({ now, isWaiting, onJoin }) => {
+  const { t } = useTranslation('doctorConsole');
+  const format = useFormat();
+  const isOnline = useIsOnline();
+  const query = useAppointmentsInfiniteQuery({ when: 'upcoming', kind: 'tele' }, usePolling());
+  useRefreshOnReturn(query);
+
+  const open = useItems(query)?.filter(each => roomState(each, now) === 'open');
+  const call = open?.find(isWaiting) ?? open?.find(({ doctorJoinedAt }) => !doctorJoinedAt);
+  if (!call) return null;
+
+  return (
+    <Callout
+      aria-live="polite"
+      tone={isWaiting(call) ? 'primary' : 'info'}
+      icon={call.mode === 'audio' ? 'call' : 'video'}
+      title={call.member?.name ?? t('patient')}
+      text={t(isWaiting(call) ? 'next.waiting' : 'next.due', { time: format.time(call.start) })}
+    >
+      <Button
+        kind="filled"
+        label={t('teleconsult:join.label')}
+        disabled={!isOnline}
+        onPress={() => onJoin(call)}
+      />
+    </Callout>
+  );
+};

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { isOpen } from '../../../rules/appointments';
+import { takesDocuments } from '../../../rules/records';
+import { roomState } from '../../../rules/teleconsults';
+import { SECOND } from '../../../rules/time';
+import { useAppointmentQuery } from '../../api/appointments';
+import { useNow } from '../../hooks/useNow';
+import { usePatientNotes } from '../../hooks/usePatientNotes';
+import { usePolling } from '../../hooks/usePolling';
+import { useVisitMoves } from '../../hooks/useVisitMoves';
+import { SCREENS } from '../../screenNames';
+import { Divided } from '../../widgets/Card';
+import { JoinButton } from '../../widgets/JoinButton';
+import { Stack } from '../../widgets/Layout';
+import { PatientNotes } from '../../widgets/PatientNotes';
+import { Row } from '../../widgets/Row';
+import { DetailPane } from '../../widgets/SplitView';
+import { VisitMoves } from '../../widgets/VisitMoves';
+import { VisitStatus } from './VisitStatus';
+
+/** One visit, drawn at once from the list's row as `known`, and kept fresh by itself. */
+export const VisitPane = ({ known, isWaiting, onJoin, onClose }) => {
+  const { t } = useTranslation('doctorConsole');
+  const { navigate } = useNavigation();
+  const now = useNow(SECOND);
+  const visit = useAppointmentQuery(known.id, usePolling()).currentData ?? known;
+  const notes = usePatientNotes(visit);
+  const moves = useVisitMoves(visit);
+  const prescribe = () =>
+    navigate(SCREENS.attachDocument, { appointmentId: visit.id, type: 'prescription' });
+
+  return (
+    <DetailPane
+      title={visit.member?.name ?? t('patient')}
+      tag={<VisitStatus status={visit.status} isWaiting={isWaiting} />}
+      footer={isOpen(visit) && <VisitMoves {...moves} />}
+      onClose={onClose}
+    >
+      <Divided>
+        {roomState(visit, now) !== 'closed' && (
+          <Stack padding="medium">
+            <JoinButton
+              kind="outlined"
+              appointment={visit}
+              now={now}
+              onJoin={() => onJoin(visit)}
+            />
+          </Stack>
+        )}
+        <PatientNotes {...notes} />
+        {takesDocuments(visit) && (
+          <Row
+            icon="prescription"
+            title={t('prescribe')}
+            subtitle={t('prescribeHint')}
+            onPress={prescribe}
+          />
+        )}
+      </Divided>
+    </DetailPane>
+  );
+};

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { roomState } from '../../../rules/teleconsults';
+import { useAppointmentQuery } from '../../api/appointments';
+import { useNow } from '../../hooks/useNow';
+import { usePolling } from '../../hooks/usePolling';
+import { useUser } from '../../hooks/useUser';
+import { withKnown } from '../../utilities/withKnown';
+import { AppFrame } from '../../widgets/AppFrame';
+import { Loaded, shownData } from '../../widgets/Loaded';
+import { PageScroll } from '../../widgets/PageScroll';
+import { AfterCall } from './AfterCall';
+import { CallTrouble, isTrouble } from './CallTrouble';
+import { LiveCall } from './LiveCall';
+
+/** The call starts as the page opens. The page before may pass the appointment as `known`. */
+export const RoomPage = ({ route }) => {
+  const { t } = useTranslation('teleconsult');
+  const now = useNow();
+  const isDoctor = useUser()?.role === 'doctor';
+  const { appointmentId, known } = route.params;
+  const query = withKnown(useAppointmentQuery(appointmentId, usePolling()), known);
+  const appointment = shownData(query);
+  const [ending, setEnding] = useState(null);
+  const [isAudioOnly, setIsAudioOnly] = useState(false);
+
+  const isRoomOpen = appointment && roomState(appointment, now) !== 'closed';
+  const video = appointment?.mode === 'video' && !isAudioOnly;
+  if (isRoomOpen && !ending)
+    return (
+      <LiveCall appointment={appointment} isDoctor={isDoctor} video={video} onEnd={setEnding} />
+    );
+
+  const rejoin = () => setEnding(null);
+  const rejoinByAudio = () => {
+    setIsAudioOnly(true);
+    rejoin();
+  };
+  const outcome = () =>
+    isRoomOpen && isTrouble(ending) ? (
+      <CallTrouble ending={ending} onRetry={rejoin} onAudioOnly={video && rejoinByAudio} />
+    ) : (
+      <AfterCall
+        appointment={appointment}
+        isDoctor={isDoctor}
+        seconds={ending?.seconds}
+        onRejoin={isRoomOpen && ending.reason !== 'over' && rejoin}
+      />
+    );
+
+  return (
+    <AppFrame title={t('title')}>
+      <PageScroll>
+        <Loaded query={query}>{outcome}</Loaded>
+      </PageScroll>
+    </AppFrame>
+  );
+};

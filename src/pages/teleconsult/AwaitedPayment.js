@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { msUntil, SECOND } from '../../../rules/time';
+import { useGiveUpHoldMutation } from '../../api/teleconsults';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useFormat } from '../../localization/useFormat';
+import { useServices } from '../../services/ServicesContext';
+import { dotted } from '../../utilities/dotted';
+import { Button } from '../../widgets/Button';
+import { Card } from '../../widgets/Card';
+import { EmptyState } from '../../widgets/EmptyState';
+import { InitialsLeaf } from '../../widgets/Leaf';
+import { ProblemCard } from '../../widgets/ProblemCard';
+import { Row } from '../../widgets/Row';
+
+/** An unpaid hold: how long it has left, and the ways to pay for it or give it up. */
+export const AwaitedPayment = ({ hold }) => {
+  const { t } = useTranslation('teleconsult');
+  const format = useFormat();
+  const { device } = useServices();
+  const isOnline = useIsOnline();
+  const now = useNow(SECOND);
+  const givingUp = useSubmit(useGiveUpHoldMutation());
+  const { id, doctor, start, mode, instant, pricePaise, walletPaise, expiresAt, payUrl } = hold;
+  const secondsLeft = Math.max(0, Math.floor(msUntil(expiresAt, now) / SECOND));
+
+  return (
+    <EmptyState
+      icon="waiting"
+      tone="warn"
+      title={t('hold.heldFor', { time: format.duration(secondsLeft) })}
+      text={t('hold.text')}
+    >
+      <Card isList>
+        <Row
+          leading={<InitialsLeaf name={doctor.name} />}
+          title={doctor.name}
+          subtitle={dotted(
+            instant ? t('checkout.startsNow') : format.moment(start, now),
+            t(`appointments:modes.${mode}`)
+          )}
+        />
+      </Card>
+      <ProblemCard problem={givingUp.problem ?? (!payUrl && { code: 'payments_unavailable' })} />
+      <Button
+        kind="filled"
+        icon="lock"
+        label={t('checkout.pay', { amount: format.rupees(pricePaise - walletPaise) })}
+        disabled={!isOnline || !payUrl || secondsLeft === 0}
+        onPress={() => device.openLink(payUrl)}
+      />
+      <Button
+        kind="quiet"
+        label={t('hold.giveUp')}
+        disabled={!isOnline}
+        onPress={() => givingUp.submit({ id })}
+      />
+    </EmptyState>
+  );
+};

@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SECOND } from '../../../rules/time';
+import { useHoldQuery } from '../../api/teleconsults';
+import { usePolling } from '../../hooks/usePolling';
+import { SCREENS } from '../../screenNames';
+import { AppFrame } from '../../widgets/AppFrame';
+import { Button } from '../../widgets/Button';
+import { EmptyState } from '../../widgets/EmptyState';
+import { QueryProblem } from '../../widgets/Loaded';
+import { PageScroll } from '../../widgets/PageScroll';
+import { RefundProgress } from '../../widgets/RefundProgress';
+import { AwaitedPayment } from './AwaitedPayment';
+
+const openOverHome = (navigation, name, params) =>
+  navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name, params }] });
+
+/** Follows the hold that it is given as `known`, and makes way for the appointment once it is paid. */
+export const HoldPage = ({ navigation, route }) => {
+  const { t } = useTranslation('teleconsult', { keyPrefix: 'hold' });
+  const { known } = route.params;
+  const query = useHoldQuery(known.id, usePolling(3 * SECOND));
+  const hold = query.currentData ?? known;
+  const { status, appointmentId, memberId, paymentId, refunds } = hold;
+  const cause = paymentId ? 'late' : 'unpaid';
+
+  useEffect(() => {
+    if (appointmentId) openOverHome(navigation, SCREENS.appointment, { appointmentId });
+  }, [navigation, appointmentId]);
+
+  return (
+    <AppFrame title={t('title')}>
+      <PageScroll>
+        <QueryProblem query={query} />
+        {status === 'held' && <AwaitedPayment hold={hold} />}
+        {status === 'released' && (
+          <EmptyState
+            icon="clock"
+            tone="neutral"
+            title={t(`${cause}.title`)}
+            text={t(`${cause}.text`)}
+          >
+            <RefundProgress refunds={refunds} />
+            <Button
+              kind="filled"
+              label={t('bookAgain')}
+              onPress={() => openOverHome(navigation, SCREENS.teleconsult, { memberId })}
+            />
+          </EmptyState>
+        )}
+      </PageScroll>
+    </AppFrame>
+  );
+};

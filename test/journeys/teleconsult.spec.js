@@ -1,0 +1,132 @@
+import { before, MINUTE, SECOND } from '../../rules/time.js';
+import { makeRecord } from '../support/makeRecords.js';
+import { makeTeleconsult, makeTelePair } from '../support/makeTeleconsults.js';
+import { expect, TABLET, test } from './support/journey.js';
+import { watchingMedia, WITH_MEDIA } from './support/media.js';
+
+const ENDED = ['audio ended', 'video ended'];
+
+test('acceptance check 7: join is disabled 15 minutes ahead, and 5 minutes ahead the call connects', async ({
+  open,
+  world,
+}) => {
+  const pair = await makeTelePair(world);
+  await pair.patient.patch(`/members/${pair.patient.memberId}`, { allergies: 'Penicillin' });
+  await makeRecord(world, pair.patient, { type: 'scan', title: 'Left knee X-ray' });
+  const { start } = await makeTeleconsult(world, pair, {
+    inMinutes: 15,
+    reason: 'Knee pain on stairs',
+  });
+
+  const meera = await watchingMedia(await open(pair.patient, WITH_MEDIA));
+  await expect(meera.control('Join call')).toBeDisabled();
+  await meera.sees(/The room opens in [45]:/);
+  world.clock.set(before(start, 10 * MINUTE + 2 * SECOND));
+  await meera.returnToApp();
+  await expect(meera.control('Join call')).toBeEnabled();
+
+  world.clock.set(before(start, 5 * MINUTE));
+  await meera.tap('Join call');
+  await meera.sees('Waiting for Dr Noor Velankar');
+  await meera.sees(`Reg. no. ${pair.doctor.registrationNo}`);
+  await meera.tap(/^Share a record/);
+  await meera.tap(/Left knee X-ray/);
+  await meera.sees('Shared: Left knee X-ray');
+
+  const noor = await watchingMedia(
+    await open(pair.doctor.user, { ...WITH_MEDIA, viewport: TABLET })
+  );
+  await noor.sees('Waiting for you');
+  await noor.tap('Join call');
+  await Promise.all([meera, noor].flatMap(side => [side.hears(), side.seesVideo()]));
+
+  await meera.tap('Mute');
+  await meera.tap('Camera');
+  await noor.sees('Meera Nadkar is muted');
+  await noor.sees('Meera Nadkar’s camera is off');
+  expect(await meera.tracks()).toEqual(['audio off', 'video off']);
+
+  await meera.changeNetwork();
+  await meera.tap('Mute');
+  await noor.doesNotSee('Meera Nadkar is muted');
+  await meera.seesVideo();
+  await noor.hears();
+
+  await noor.tap(/^Patient’s details/);
+  for (const text of [
+    '42 years · Female',
+    'Knee pain on stairs',
+    'Penicillin',
+    'Left knee X-ray',
+  ]) {
+    await expect(noor.page.getByRole('dialog')).toContainText(text);
+  }
+  await noor.tap('Close');
+
+  await meera.tap('End call');
+  await noor.sees('Call ended');
+  await meera.sees(/medicines/i);
+  expect([await meera.tracks(), await noor.tracks()]).toEqual([ENDED, ENDED]);
+
+  await noor.tap('View appointment');
+  await noor.tap('Confirm');
+  await noor.tap('Mark completed');
+  await noor.tap('Complete visit');
+  await noor.sees(/^Completed$/);
+});
+
+test('a patient pays to consult now, and with the camera refused talks by audio only', async ({
+  open,
+  world,
+}) => {
+  const pair = await makeTelePair(world);
+  const noor = await watchingMedia(await open(pair.doctor.user, WITH_MEDIA));
+  await noor.tap(/^Available now/);
+  await noor.sees('On until 9:30 am');
+
+  const meera = await watchingMedia(await open(pair.patient, { permissions: ['microphone'] }));
+  await meera.tap(/Teleconsult/);
+  await meera.sees('Within 10 minutes');
+  await meera.tap(/^Dr Noor Velankar/);
+  await meera.type('What should the doctor know?', 'Twisted ankle');
+  await meera.tap('Pay ₹400');
+  await meera.sees('Tick the box to continue.');
+  await meera.tap(/^I agree/);
+  const [processor] = await Promise.all([
+    meera.page.context().waitForEvent('page'),
+    meera.tap('Pay ₹400'),
+  ]);
+  await meera.sees('Held for you');
+  await processor.getByRole('button', { name: /^Pay/ }).click();
+  await meera.returnToApp();
+
+  await meera.tap('Join call');
+  await meera.sees('Kushal cannot use the camera');
+  await expect(meera.control('Open phone settings')).toBeVisible();
+  await meera.tap('Continue with audio only');
+  await noor.returnToApp();
+  await noor.tap('Join call');
+  await Promise.all([meera.hears(), noor.hears()]);
+
+  await noor.tap('Back');
+  await noor.tap('Leave');
+  await meera.sees('Call ended');
+  expect([await meera.tracks(), await noor.tracks()]).toEqual([
+    ['audio ended', 'audio ended'],
+    ENDED,
+  ]);
+});
+
+test('leaving while the camera prompt is open stops every track', async ({ open, world }) => {
+  const pair = await makeTelePair(world);
+  await makeTeleconsult(world, pair);
+  const meera = await watchingMedia(await open(pair.patient, WITH_MEDIA));
+  const allow = await meera.holdCameraPrompt();
+
+  await meera.tap('Join call');
+  await meera.sees('Getting ready');
+  await meera.tap('Back');
+  await meera.doesNotSee('Getting ready');
+  await allow();
+  await expect.poll(meera.tracks).toEqual(ENDED);
+});

@@ -28,7 +28,8 @@ const readCell = (row, { heading, field = heading, optional, blank = NOTHING, re
 };
 
 /** Sheet rows as `{ line, faults, ...fields }`. A blank or faulty cell leaves its field out. */
-export const readRows = async (tx, header, sheetRows) => {
+export const readRows = async (tx, header, batch) => {
+  const sheetRows = batch.map(({ line, cells }) => ({ line, cells }));
   const columns = [];
   for (const column of header.columns) {
     const texts = sheetRows.map(({ cells }) => tidy(cells[column.at] ?? ''));

@@ -7,8 +7,8 @@ import { findHeader } from './findHeader.js';
 import { readRows } from './readRows.js';
 import { readSheet } from './readSheet.js';
 
-const BATCH_ROWS = 1000;
-const PROGRESS_ROWS = 10 * BATCH_ROWS;
+const BATCH_ROWS = 250;
+const PROGRESS_ROWS = 40 * BATCH_ROWS;
 
 /**
  * Each file in kinds/ exports `kind`:

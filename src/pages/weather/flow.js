@@ -1,1 +1,4 @@
-export const weatherFlow = {};
+import { SCREENS } from '../../screenNames';
+import { WeatherPage } from './WeatherPage';
+
+export const weatherFlow = { screens: { [SCREENS.weather]: WeatherPage } };

@@ -33,6 +33,9 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** Asks again for everything that is on a screen. */
+export const refreshEverything = api.internalActions.onOnline;
+
 /** Spread into a small query whose last answer a patient should still have after a cold start. */
 export const keptOffline = { keepUnusedDataFor: Infinity, extraOptions: { isKeptOffline: true } };
 

@@ -1,6 +1,8 @@
+import { selectUnsentMetricCount } from './metrics';
 import { selectWaitingUploadCount } from './records';
 
-export const selectUnsentCount = state => selectWaitingUploadCount(state);
+export const selectUnsentCount = state =>
+  selectWaitingUploadCount(state) + selectUnsentMetricCount(state);
 
 /** The time of the last sync shows only offline, so that an answer does not redraw every header. */
 export const selectConnection = state => {

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { api } from '../api/api';
+import { api, refreshEverything } from '../api/api';
 import { appStateChanged, connectionChanged, positionFound } from '../reducers/device';
 import { selectIsOnline } from '../selectors/device';
 import { selectIsPatient } from '../selectors/session';
@@ -20,9 +20,12 @@ export const watchDevice = ({ dispatch, getState }, { connection }) => {
 
 /** Refreshes what is on screen on coming back, and the position, where that needs no prompt. */
 export const syncDevice = listen => {
-  const { onFocus, onFocusLost, onOnline } = api.internalActions;
+  const { onFocus, onFocusLost } = api.internalActions;
 
-  listen({ predicate: cameOnline, effect: (action, { dispatch }) => dispatch(onOnline()) });
+  listen({
+    predicate: cameOnline,
+    effect: (action, { dispatch }) => dispatch(refreshEverything()),
+  });
   listen({
     actionCreator: appStateChanged,
     effect: (action, { dispatch }) =>

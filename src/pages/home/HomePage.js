@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 
+import { refreshEverything } from '../../api/api';
 import { useMembersQuery } from '../../api/members';
 import { radii, spacing } from '../../globalStyles';
 import { useCityChoice } from '../../hooks/useCityChoice';
@@ -11,12 +13,14 @@ import { AppFrame } from '../../widgets/AppFrame';
 import { Art } from '../../widgets/Art';
 import { CitySheet } from '../../widgets/CitySheet';
 import { Icon } from '../../widgets/Icon';
+import { QueryProblem } from '../../widgets/Loaded';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Tap } from '../../widgets/Tap';
 import { Text } from '../../widgets/Text';
 import { NextAppointment } from './NextAppointment';
 import { NoticesBell } from './NoticesBell';
 import { Tiles } from './Tiles';
+import { WeatherCard } from './WeatherCard';
 
 const CityButton = ({ city, onPress }) => {
   const { t } = useTranslation('home');
@@ -39,10 +43,11 @@ const CityButton = ({ city, onPress }) => {
 export const HomePage = ({ navigation }) => {
   const { t } = useTranslation('home');
   const format = useFormat();
+  const dispatch = useDispatch();
   const user = useUser();
   const cityChoice = useCityChoice();
   // Fetched here, so that the family is at hand for every flow, offline too.
-  useMembersQuery();
+  const { error } = useMembersQuery();
 
   return (
     <AppFrame
@@ -53,6 +58,8 @@ export const HomePage = ({ navigation }) => {
         <Text variant="h1" role="heading" aria-level={1}>
           {user.name ? t('greetingByName', { name: format.firstName(user) }) : t('greeting')}
         </Text>
+        <QueryProblem query={{ error, refetch: () => dispatch(refreshEverything()) }} />
+        <WeatherCard cityChoice={cityChoice} onOpen={() => navigation.navigate(SCREENS.weather)} />
         <NextAppointment />
         <Tiles onOpen={navigation.navigate} />
       </PageScroll>

@@ -2,6 +2,7 @@
 import { addDays, before, indiaDate, MINUTE } from '../../rules/time.js';
 import { order } from './stories/order.js';
 import { share, upload } from './stories/record.js';
+import { teleconsult } from './stories/teleconsult.js';
 import { visit } from './stories/visit.js';
 
 const [MEERA, RAGHAV, ARUN, DIYA] = ['Meera', 'Raghav', 'Arun', 'Diya'].map(
@@ -20,6 +21,7 @@ export const familyMonth = now => {
     upload(day(-20, '19:10'), MEERA, 'Left knee X-ray'),
     order(day(-19, '11:20'), MEERA, 'delivered', [['Sandhira Gel'], ['Suryavit 60K', 2]]),
     order(day(-11, '18:05'), ARUN, 'rejected', [['Sagarvit Omega']]),
+    teleconsult(day(-8, '20:20'), ARUN, 'To go over my office health check'),
     upload(day(-9, '20:30'), ARUN, 'Office health check'),
     upload(day(-5, '12:15'), DIYA, 'Dental check-up'),
     visit(day(-2, '07:30'), RAGHAV, { test: 'Lipid profile', paper: 'Lipid profile' }),
@@ -68,5 +70,9 @@ export const aroundToday = now => {
     visit(day(1, '07:00'), 'Kamala Irungal', { test: 'Full body check-up', unanswered: true }),
     visit(day(2, '08:30'), 'Gurnam Sohalia', { test: 'Lipid profile' }),
     visit(day(4, '08:00'), MEERA, { test: 'Thyroid profile', unanswered: true }),
+
+    teleconsult(day(0, '12:20'), 'Zoya Karwari', 'Swollen ankles since the new tablets'),
+    teleconsult(day(0, '21:00'), 'Gurnam Sohalia', 'A question about the dose'),
+    teleconsult(day(2, '20:00'), MEERA, 'My heart races after climbing stairs'),
   ];
 };

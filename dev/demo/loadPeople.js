@@ -1,13 +1,10 @@
-import { rowValues, sql } from '../../server/database/sql.js';
 import { createPatient } from '../../server/operations/accounts/signIn.js';
+import { addAddress } from '../../server/operations/addresses/saveAddress.js';
 import { addMember, editMember } from '../../server/operations/members/saveMember.js';
 import { listMembers } from '../../server/queries/members.js';
 import { findUserByPhone } from '../../server/queries/users.js';
 import { sheetRows } from './sheets.js';
 import { TEST_LOGINS } from './testLogins.js';
-
-const addAddress = ({ database }, { id }, fields) =>
-  database.run(sql`insert into addresses ${rowValues({ ...fields, ownerId: id })}`);
 
 const OFFICE = { label: 'Work', line: '3rd floor, 41, Residency Road', pinCode: '560025' };
 

@@ -15,6 +15,11 @@ const MOVES_TO = {
 };
 const MINUTES_UNTIL = { accepted: 8, rejected: 12, out_for_delivery: 40, delivered: 75 };
 
+export const payFor = (context, { payUrl, chargeId }) => {
+  context.processor.capture(payUrl);
+  return settleCharge(context, chargeId);
+};
+
 const orderFor = async (context, { memberId, caller }, partnerId, basket) => {
   const { database, clock } = context;
   const items = [];
@@ -40,13 +45,12 @@ export const order = (at, who, ending, basket) =>
     const patient = await patientNamed(context, who);
     const pharmacist = await staffMember(context, 'pharmacy');
     const wanted = await orderFor(context, patient, pharmacist.partnerId, basket);
-    const { id, chargeId, payUrl } = await placeOrder(context, patient.caller, wanted);
-    context.processor.capture(payUrl);
-    await settleCharge(context, chargeId);
+    const placed = await placeOrder(context, patient.caller, wanted);
+    await payFor(context, placed);
 
     for (const status of MOVES_TO[ending]) {
       yield after(at, MINUTES_UNTIL[status] * MINUTE);
       const reason = status === 'rejected' ? 'Out of stock' : undefined;
-      await changeOrderStatus(context, pharmacist, id, { status, reason });
+      await changeOrderStatus(context, pharmacist, placed.id, { status, reason });
     }
   };

@@ -1,4 +1,4 @@
-import { readFile, stat } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { runImport } from '../imports/runImport.js';
@@ -6,14 +6,17 @@ import { refuse } from '../Refusal.js';
 
 const MAX_FILE_MB = 100;
 
-const readBytes = async file => {
+const openFile = async file => {
   // npm runs scripts in the project's root, and says in INIT_CWD where the operator was.
   const path = resolve(process.env.INIT_CWD ?? '', file);
-  const unreadable = error => refuse(`${file} cannot be read: ${error.message}.`);
+  const handle = await open(path).catch(error =>
+    refuse(`${file} cannot be read: ${error.message}.`)
+  );
 
-  const { size } = await stat(path).catch(unreadable);
-  if (size > MAX_FILE_MB * 2 ** 20) refuse(`${file} is over ${MAX_FILE_MB} MB. Split it.`);
-  return readFile(path).catch(unreadable);
+  const stats = await handle.stat();
+  if (stats.isDirectory()) refuse(`${file} is a folder, not a file.`);
+  if (stats.size > MAX_FILE_MB * 2 ** 20) refuse(`${file} is over ${MAX_FILE_MB} MB. Split it.`);
+  return handle.createReadStream();
 };
 
 const readRenaming = pair =>
@@ -37,16 +40,16 @@ export const command = {
   optionsUsage: ['[--dry-run]', '[--map "Their heading=ours"]…'],
   summary: 'Load a spreadsheet that was saved as CSV.',
   run: async ({ console, ...context }, [kind, file], { 'dry-run': dryRun, map = [] }) => {
-    const outcome = await runImport(context, kind, await readBytes(file), {
+    const outcome = await runImport(context, kind, await openFile(file), {
       dryRun,
       renamings: map.map(readRenaming),
-      onProgress: (done, total) => console.error(`${done} of ${total} rows…`),
+      onProgress: count => console.error(`${count} rows read…`),
     });
 
     for (const { line, cause } of outcome.refused) console.log(`Line ${line}: ${cause}`);
     if (outcome.unread.length > 0) console.log(`Columns not read: ${outcome.unread.join(', ')}.`);
-    console.log(describeOutcome(outcome));
     if (dryRun) console.log('This was a dry run, so nothing was saved.');
+    console.log(describeOutcome(outcome));
     return exitCodeOf(outcome);
   },
 };

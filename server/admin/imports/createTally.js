@@ -1,5 +1,5 @@
 /** What became of a file's rows. A row that was neither refused nor passed over has loaded. */
-export const createTally = total => {
+export const createTally = () => {
   const refused = [];
   const counts = { passedOver: 0 };
 
@@ -12,7 +12,7 @@ export const createTally = total => {
       counts.added = (counts.added ?? 0) + added;
       counts.changed = (counts.changed ?? 0) + changed;
     },
-    outcome: () => ({
+    outcomeOf: total => ({
       ...counts,
       loaded: total - refused.length - counts.passedOver,
       refused: refused.map(({ line, cause }) => ({ line, cause })).sort((a, b) => a.line - b.line),

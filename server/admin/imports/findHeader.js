@@ -35,16 +35,26 @@ const placeColumns = (columns, { line, cells }) => {
   return { line, cells, placed, missing: placed.filter(({ needed, at }) => needed && at < 0) };
 };
 
+const likeliestHeader = async (rows, columns) => {
+  let best;
+  for (let tried = 0; tried <= MOST_TITLE_ROWS && best?.missing.length !== 0; tried += 1) {
+    const { done, value: row } = await rows.next();
+    if (done) break;
+    const candidate = placeColumns(columns, row);
+    if (!best || candidate.missing.length < best.missing.length) best = candidate;
+  }
+  return best ?? refuse('The file is empty.');
+};
+
 /**
- * Finds the headings, under any title. Gives that row's `line` and `cells`, the `columns` that it
- * has, each with its place `at`, and the headings left `unread`.
+ * Takes rows up to the headings, past any title. Gives that row's `line` and `cells`, the `columns`
+ * that it has, each with its place `at`, and the headings left `unread`.
  */
-export const findHeader = (rows, columns, renamings) => {
-  const named = withNames(columns, renamings);
-  const [{ line, cells, placed, missing }] = rows
-    .slice(0, MOST_TITLE_ROWS + 1)
-    .map(row => placeColumns(named, row))
-    .sort((a, b) => a.missing.length - b.missing.length);
+export const findHeader = async (rows, columns, renamings) => {
+  const { line, cells, placed, missing } = await likeliestHeader(
+    rows,
+    withNames(columns, renamings)
+  );
   const present = placed.filter(({ at }) => at >= 0);
 
   if (present.length === 0) {

@@ -28,8 +28,7 @@ const readCell = (row, { heading, field = heading, optional, blank = NOTHING, re
 };
 
 /** Sheet rows as `{ line, faults, ...fields }`. A blank or faulty cell leaves its field out. */
-export const readRows = async (tx, header, batch) => {
-  const sheetRows = batch.map(({ line, cells }) => ({ line, cells }));
+export const readRows = async (tx, header, sheetRows) => {
   const columns = [];
   for (const column of header.columns) {
     const texts = sheetRows.map(({ cells }) => tidy(cells[column.at] ?? ''));

@@ -1,56 +1,58 @@
+import { Readable } from 'node:stream';
+
 import Papa from 'papaparse';
 
 import { refuse } from '../Refusal.js';
 
 const countBreaks = text => text.split('\n').length - 1;
 
-const decode = bytes => {
-  const text = new TextDecoder().decode(bytes).replace(/\r(?!\n)/g, '\n');
-  const damageAt = text.search(/[\ufffd\0]/);
-  if (damageAt < 0) return text;
+/** The file's text with one kind of line end, whose places are added to `breaks`. */
+async function* decode(bytes, breaks) {
+  let [offset, previous] = [0, ''];
+  for await (const piece of ReadableStream.from(bytes).pipeThrough(new TextDecoderStream())) {
+    const isSplitBreak = previous.endsWith('\r') && piece.startsWith('\n');
+    const text = piece.slice(isSplitBreak ? 1 : 0).replace(/\r\n?/g, '\n');
 
-  return refuse(
-    `Line ${countBreaks(text.slice(0, damageAt)) + 1} is not UTF-8 text: the file is a workbook ` +
-      'or is in another encoding. Save it as "CSV UTF-8".'
-  );
-};
-
-/** One string a row takes a third of the memory of one a cell. `decode` lets no NUL through. */
-class SheetRow {
-  constructor(lastLine, cells) {
-    this.joined = cells.join('\0');
-    this.line = lastLine - countBreaks(this.joined.trimEnd());
-  }
-
-  get cells() {
-    return this.joined.split('\0');
+    for (const { 0: mark, index } of text.matchAll(/[\n\ufffd\0]/g)) {
+      if (mark !== '\n') {
+        refuse(
+          `Line ${breaks.length + 1} is not UTF-8 text: the file is a workbook or is in another ` +
+            'encoding. Save it as "CSV UTF-8".'
+        );
+      }
+      breaks.push(offset + index);
+    }
+    [offset, previous] = [offset + text.length, piece];
+    yield text;
   }
 }
 
-/** The rows of a CSV file that hold anything, as `{ line, cells }`. */
-export const readSheet = bytes => {
-  const text = decode(bytes);
-  const rows = [];
-  let [offset, lastLine] = [0, 1];
-
+/** Papa Parse's results, a row at a time, and no faster than they are taken. */
+const parse = text => {
+  const results = new Readable({ objectMode: true, read: () => text.resume() });
   Papa.parse(text, {
-    // The CR of a Windows line end is trimmed with the cell's spaces.
-    newline: '\n',
-    // Fast mode would hold a second copy of every line.
-    fastMode: false,
     skipEmptyLines: 'greedy',
-    step: ({ data: cells, errors, meta: { cursor } }) => {
-      // The cursor is past the row's own line break, which is counted with the next row.
-      lastLine += countBreaks(text.slice(offset, cursor - 1));
-      offset = cursor - 1;
-      const row = new SheetRow(lastLine, cells);
-
-      // An open quote swallows the rows after it, so none of them can be trusted.
-      if (errors.some(({ type }) => type === 'Quotes')) {
-        refuse(`Line ${row.line} has a quotation mark that is not closed at the end of its cell.`);
-      }
-      rows.push(row);
-    },
+    step: result => results.push(result) || text.pause(),
+    complete: () => results.push(null),
+    error: error => results.destroy(error),
   });
-  return rows.length > 0 ? rows : refuse('The file is empty.');
+  return results.on('close', () => text.destroy());
 };
+
+/** The rows that hold anything, as `{ line, cells }`, of a CSV file given as buffers. */
+export async function* readSheet(bytes) {
+  const breaks = [];
+  let passed = 0;
+
+  for await (const { data: cells, errors, meta } of parse(Readable.from(decode(bytes, breaks)))) {
+    // The cursor is past the row's own line break, which is counted with the next row.
+    while (breaks[passed] < meta.cursor - 1) passed += 1;
+    const line = passed + 1 - countBreaks(cells.join().replace(/\n$/, ''));
+
+    // An open quote swallows the rows after it, so none of them can be trusted.
+    if (errors.some(({ type }) => type === 'Quotes')) {
+      refuse(`Line ${line} has a quotation mark that is not closed at the end of its cell.`);
+    }
+    yield { line, cells };
+  }
+}

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { lockName } from '../../database/sql.js';
 import { loadFolder } from '../../loadFolder.js';
 import { markSavepoint, refreshStatistics } from '../../queries/imports.js';
@@ -7,8 +9,8 @@ import { findHeader } from './findHeader.js';
 import { readRows } from './readRows.js';
 import { readSheet } from './readSheet.js';
 
-const BATCH_ROWS = 250;
-const PROGRESS_ROWS = 40 * BATCH_ROWS;
+const BATCH_ROWS = 500;
+const PROGRESS_ROWS = 20 * BATCH_ROWS;
 
 /**
  * Each file in kinds/ exports `kind`:
@@ -44,40 +46,52 @@ const watchKeys = ({ key, columns }) => {
   };
 };
 
-const loadRows = async (tx, { kind, header, body, now, onProgress }) => {
-  const tally = createTally(body.length);
+/** Leaves out the headings that files repeat when they are joined together. */
+async function* batchesUnder(header, rows, size) {
+  const batch = [];
+  for await (const row of rows) {
+    if (header.cells.some((heading, i) => heading !== row.cells[i])) batch.push(row);
+    if (batch.length === size) yield batch.splice(0);
+  }
+  if (batch.length > 0) yield batch;
+}
+
+const loadRows = async (tx, { kind, header, rows, now, onProgress }) => {
+  const tally = createTally();
   const repeatOf = kind.key && watchKeys(kind);
-  const size = kind.wholeFile ? body.length : BATCH_ROWS;
+  let total = 0;
 
-  for (let done = 0; done < body.length; done += size) {
-    if (done > 0 && done % PROGRESS_ROWS === 0) onProgress?.(done, body.length);
-
+  for await (const batch of batchesUnder(header, rows, kind.wholeFile ? Infinity : BATCH_ROWS)) {
     const sound = [];
-    for (const { faults, ...row } of await readRows(tx, header, body.slice(done, done + size))) {
+    for (const { faults, ...row } of await readRows(tx, header, batch)) {
       const cause = faults.join('; ') || repeatOf?.(row);
       if (kind.passesOver?.(row)) tally.passOver();
       else if (cause) tally.refuse(row, cause);
       else sound.push(row);
     }
     if (sound.length > 0) await kind.save(tx, sound, { now, tally });
+
+    total += batch.length;
+    if (total % PROGRESS_ROWS === 0) onProgress?.(total);
   }
-  return tally.outcome();
+  if (total === 0) refuse(`There are no rows under the headings on line ${header.line}.`);
+  return tally.outcomeOf(total);
 };
 
-/** Loads a file's good rows in one transaction, and says what became of every row. */
+/**
+ * Loads a file's good rows in one transaction, and says what became of every row. `bytes` is a
+ * buffer or a stream.
+ */
 export const runImport = async ({ database, clock }, kindName, bytes, options = {}) => {
   const { dryRun, renamings = [], onProgress } = options;
   const kind = await findKind(kindName);
-  const rows = readSheet(bytes);
-  const header = findHeader(rows, kind.columns, renamings);
-  // Files that were joined together repeat their headings.
-  const isHeadings = cells => header.cells.every((heading, i) => heading === cells[i]);
-  const body = rows.filter(({ line, cells }) => line > header.line && !isHeadings(cells));
+  const rows = readSheet(Readable.from(bytes));
+  const header = await findHeader(rows, kind.columns, renamings);
 
   const outcome = await database.transaction(async tx => {
     await lockName(tx, 'import');
     const savepoint = dryRun && (await markSavepoint(tx));
-    const counts = await loadRows(tx, { kind, header, body, now: clock.now(), onProgress });
+    const counts = await loadRows(tx, { kind, header, rows, now: clock.now(), onProgress });
     if (savepoint) await savepoint.undo();
     return counts;
   });

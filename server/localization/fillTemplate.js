@@ -1,3 +1,5 @@
+import { orderCode } from '../../rules/orders.js';
+
 const rupees = new Intl.NumberFormat('en-IN', {
   minimumFractionDigits: 2,
   trailingZeroDisplay: 'stripIfInteger',
@@ -14,7 +16,7 @@ const whenIn = language =>
 
 const VALUES = {
   code: ({ code }) => code,
-  order: ({ orderNumber }) => `K-${orderNumber}`,
+  order: ({ orderNumber }) => orderCode(orderNumber),
   amount: ({ amountPaise }) => rupees.format(amountPaise / 100),
   // Intl's narrow space before "am" would turn a plain SMS into a dearer Unicode one.
   when: ({ start }, language) => whenIn(language).format(new Date(start)).replace(/\s/g, ' '),

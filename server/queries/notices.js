@@ -5,7 +5,7 @@ export const insertNotice = (db, notice) => db.run(sql`insert into notices ${row
 
 export const listNotices = async (db, userId, paging) => ({
   ...(await selectPage(db, sql`select * from notices where user_id = ${userId}`, {
-    by: { id: sql`id` },
+    by: { createdAt: sql`created_at`, id: sql`id` },
     descending: true,
     ...paging,
   })),
@@ -17,5 +17,8 @@ export const listNotices = async (db, userId, paging) => ({
 /** Only as far as the newest one that the user saw, so that one arriving meanwhile stays unread. */
 export const markNoticesRead = (db, userId, upToId) =>
   db.run(
-    sql`update notices set read = true where user_id = ${userId} and id <= ${upToId} and not read`
+    sql`
+    update notices set read = true
+    where user_id = ${userId} and not read
+      and (created_at, id) <= (select created_at, id from notices where id = ${upToId})`
   );

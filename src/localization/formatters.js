@@ -16,8 +16,9 @@ export const formattersFor = (i18n, language = i18n.language) => {
   const options = { in: tz('+05:30'), locale: LOCALES[language] };
   const as = pattern => when => format(new Date(when), pattern, options);
 
+  const dayMonth = t('patterns.dayMonth');
   const time = as(t('patterns.time'));
-  const day = as('EEE d MMM');
+  const day = as(`EEE ${dayMonth}`);
   const relativeDay = (when, now) => {
     const isThatDay = name => addDays(indiaDate(now), NEARBY_DAYS[name]) === indiaDate(when);
     const name = Object.keys(NEARBY_DAYS).find(isThatDay);
@@ -38,8 +39,8 @@ export const formattersFor = (i18n, language = i18n.language) => {
     month: as('MMM'),
     monthName: as('MMMM'),
     monthInitial: as('MMMMM'),
-    dayMonth: as('d MMM'),
-    date: as('d MMM yyyy'),
+    dayMonth: as(dayMonth),
+    date: as(`${dayMonth} yyyy`),
     monthYear: as('MMMM yyyy'),
     /** Tomorrow, or Fri 8 Jan */
     relativeDay,

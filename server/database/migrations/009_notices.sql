@@ -6,7 +6,7 @@ create table notices (
   read boolean not null default false,
   created_at timestamptz not null
 );
-create index on notices (user_id, id);
+create index on notices (user_id, created_at, id);
 
 -- SMS and mail waiting to leave. A row is deleted once its gateway has taken it.
 create table messages (

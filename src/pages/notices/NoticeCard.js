@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { NOTICE_KINDS } from '../../../rules/notices';
+import { orderCode } from '../../../rules/orders';
 import { useFormat } from '../../localization/useFormat';
 import { Card } from '../../widgets/Card';
 import { Inline } from '../../widgets/Layout';
@@ -19,7 +20,7 @@ const TOPIC_LOOKS = {
 };
 const SETBACK = /_(rejected|cancelled|failed|late|reversed)$/;
 
-export const NoticeCard = ({ notice: { kind, details, createdAt }, now, isNew, foot, onPress }) => {
+export const NoticeCard = ({ notice: { kind, details, createdAt }, now, isNew, onPress }) => {
   const { t } = useTranslation('notices');
   const format = useFormat();
   // A newer server may send a kind that this release has no words for.
@@ -27,14 +28,14 @@ export const NoticeCard = ({ notice: { kind, details, createdAt }, now, isNew, f
 
   const { icon, tone } = TOPIC_LOOKS[NOTICE_KINDS[kind].topic];
   const values = {
-    number: details.orderNumber,
+    order: orderCode(details.orderNumber),
     amount: format.rupees(details.amountPaise ?? 0),
     when: details.start && `${format.day(details.start)}, ${format.time(details.start)}`,
     context: details.type,
   };
 
   return (
-    <Card isList foot={foot}>
+    <Card isList>
       <Row
         leading={<Leaf size={40} icon={icon} tone={SETBACK.test(kind) ? 'danger' : tone} />}
         title={t(`kinds.${kind}.title`, values)}

@@ -2,7 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNoticesInfiniteQuery, useReadNoticesMutation } from '../../api/notices';
+import { useRepeatOrdersQuery } from '../../api/orders';
 import { useNow } from '../../hooks/useNow';
+import { useOrderAgain } from '../../hooks/useOrderAgain';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
 import { EmptyState } from '../../widgets/EmptyState';
@@ -29,8 +31,12 @@ export const NoticesPage = ({ navigation }) => {
   const now = useNow();
   const query = useNoticesInfiniteQuery();
   const newIds = useNewIds(useItems(query));
+  const { data: repeats } = useRepeatOrdersQuery();
+  const orderAgain = useOrderAgain();
 
-  const open = ({ recordId, orderId, appointmentId }) => {
+  const open = ({ kind, details: { recordId, orderId, appointmentId } }) => {
+    const refill = kind === 'refill_due' && repeats?.find(({ id }) => id === orderId);
+    if (refill) return orderAgain(refill);
     if (recordId) return navigation.navigate(SCREENS.record, { recordId });
     if (orderId) return navigation.navigate(SCREENS.order, { orderId });
     if (appointmentId) return navigation.navigate(SCREENS.appointment, { appointmentId });
@@ -47,7 +53,7 @@ export const NoticesPage = ({ navigation }) => {
             notice={notice}
             now={now}
             isNew={newIds.includes(notice.id)}
-            onPress={() => open(notice.details)}
+            onPress={() => open(notice)}
           />
         )}
       />

@@ -1,6 +1,6 @@
 import { retryRefund } from '../../operations/payments/retryRefund.js';
+import { withId } from '../operands.js';
 import { plainRupees } from '../plainRupees.js';
-import { withId } from '../withId.js';
 
 export const command = {
   name: 'retry-refund',

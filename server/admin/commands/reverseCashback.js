@@ -1,6 +1,6 @@
 import { reverseCashback } from '../../operations/wallet/reverseCashback.js';
+import { withId } from '../operands.js';
 import { plainRupees } from '../plainRupees.js';
-import { withId } from '../withId.js';
 
 export const command = {
   name: 'reverse-cashback',

@@ -3,8 +3,9 @@ import Papa from 'papaparse';
 import { addDays, indiaInstant } from '../../../rules/time.js';
 import { sumByPartner } from '../../queries/statement.js';
 import { date } from '../imports/cells/dates.js';
+import { readOperand } from '../operands.js';
 import { plainRupees } from '../plainRupees.js';
-import { causeOfRefusal, refuse } from '../Refusal.js';
+import { refuse } from '../Refusal.js';
 
 // Without it, Excel reads a Hindi name as Western text.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -23,11 +24,6 @@ const SUMS = {
 };
 const HEADINGS = ['code', 'partner', 'type', 'city', ...Object.values({ ...COUNTS, ...SUMS })];
 
-const readDate = typed => {
-  const cause = causeOfRefusal(() => date(typed));
-  return cause ? refuse(`"${typed}" ${cause}.`) : date(typed);
-};
-
 const rowOf = ({ code, name, type, cityId, figures }) => [
   code,
   name ?? 'Doctors with no partner',
@@ -42,7 +38,7 @@ export const command = {
   operands: ['FROM', 'TO'],
   summary: 'Print a CSV of each partner’s orders and money, both dates included.',
   run: async ({ database, console }, typedDates) => {
-    const [from, to] = typedDates.map(readDate);
+    const [from, to] = typedDates.map(typed => readOperand(typed, date));
     if (from > to) refuse(`FROM, ${from}, is after TO, ${to}.`);
 
     const partners = await sumByPartner(database, indiaInstant(from), indiaInstant(addDays(to, 1)));

@@ -6,12 +6,13 @@ import { refuse } from '../../Refusal.js';
 
 const MAX_CODE_LENGTH = 50;
 
-/** Without the stray spaces and invisible marks that come with pasted text. */
+/** Without stray spaces, invisible marks, or the ".0" that some exports add to a phone or a code. */
 export const tidy = cell =>
   cell
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
+    .replace(/^(\d+)\.0$/, '$1')
     .normalize();
 
 /** For comparing words in any letter case, spacing and punctuation. */

@@ -1,4 +1,10 @@
-import { refuse } from './Refusal.js';
+import { causeOfRefusal, refuse } from './Refusal.js';
+
+/** Reads an argument of a command as a sheet's cell would be read. */
+export const readOperand = (typed, read) => {
+  const cause = causeOfRefusal(() => read(typed));
+  return cause ? refuse(`"${typed}" ${cause}.`) : read(typed);
+};
 
 /** Runs `work` on an id that the operator typed, and names what it is not if nothing has it. */
 export const withId = (id, noun, work) => {

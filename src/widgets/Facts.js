@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { Inline, Stack } from './Layout';
 import { Text, TextOr } from './Text';
 
-const LABEL_WIDTH = 84;
+const LABEL_WIDTH = 92;
 
 /** Labels and values, from `[{ label, value, bold?, color? }]`. A fact with no value is left out. */
 export const Facts = ({ facts }) => {

@@ -4,8 +4,8 @@ import { Problem } from '../../rules/Problem.js';
 import { connectionOptions } from './connect.js';
 import { statementsOn } from './statements.js';
 
-// Lost connection, deadlock, out of resources, shutting down: the same request may work next time.
-const PASSING_STATE = /^(08|40|53|57)/;
+// Lost or refused connection, failover, deadlock, no resources, shutdown: a retry may well work.
+const PASSING_STATE = /^(08|25006|28|3D|40|53|55|57)/;
 
 const unlessDown = promise =>
   promise.catch(cause => {

@@ -11,49 +11,14 @@ import { test } from 'node:test';
 
 import { ROLES } from '../../../rules/accounts.js';
 import { loadFolder } from '../../../server/loadFolder.js';
-import {
-  makeCity,
-  makeConcierge,
-  makeDoctor,
-  makePartner,
-  makePatient,
-  makeStaff,
-} from '../../support/make.js';
 import { worldForFile } from '../../support/worldForFile.js';
+import { call, makeCast } from './cast.js';
 
 const rules = await loadFolder(new URL('rules/', import.meta.url), 'rules');
 const world = await worldForFile();
 
-/** A city with one of everyone. `partner` is the hospital's desk. */
-const makeCast = async () => {
-  const { id: cityId } = await makeCity(world);
-  const [hospital, pharmacy, lab] = await Promise.all(
-    ['hospital', 'pharmacy', 'lab'].map(type => makePartner(world, { type, cityId }))
-  );
-  const doctorProfile = await makeDoctor(world, { partnerId: hospital.id, teleFeePaise: 40000 });
-  return {
-    cityId,
-    hospital,
-    pharmacy,
-    lab,
-    doctorProfile,
-    doctor: doctorProfile.user,
-    patient: await makePatient(world, { cityId }),
-    concierge: await makeConcierge(world, { cityId }),
-    partner: await makeStaff(world, hospital),
-    chemist: await makeStaff(world, pharmacy),
-    labDesk: await makeStaff(world, lab),
-  };
-};
-
-const call = (caller, route, { params = {}, query, body, headers } = {}) => {
-  const [method, pattern] = route.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_, name) => params[name] ?? crypto.randomUUID());
-  return caller.send(method, `${path}?${new URLSearchParams(query)}`, body, headers);
-};
-
 const checkAllowed = async ({ route, request }, role) => {
-  const cast = await makeCast();
+  const cast = await makeCast(world);
   const {
     as: caller = cast[role],
     owned,
@@ -63,7 +28,7 @@ const checkAllowed = async ({ route, request }, role) => {
 
   if (owned || lists) {
     const part = Object.keys(cast).find(name => cast[name] === caller) ?? role;
-    const { status, body } = await call((await makeCast())[part], route, parts);
+    const { status, body } = await call((await makeCast(world))[part], route, parts);
     assert.equal(status, owned ? 404 : 200, `another ${part}`);
     if (lists) assert.ok(!JSON.stringify(body).includes(lists), `another ${part} sees it`);
   }
@@ -87,7 +52,7 @@ for (const rule of rules) {
     if (rule.roles === 'anyone') return assert.notEqual(status, 401);
     assert.equal(status, 401);
 
-    const cast = await makeCast();
+    const cast = await makeCast(world);
     for (const role of ROLES) {
       if (rule.roles.includes(role)) await checkAllowed(rule, role);
       else assert.equal((await call(cast[role], rule.route)).status, 403, role);

@@ -1,3 +1,4 @@
+import { indiaDate, indiaInstant } from '../../rules/time.js';
 import { rowValues, sql } from '../database/sql.js';
 
 const seatsOf = ({ ownerId, start }) => sql`owner_id = ${ownerId} and start = ${start}`;
@@ -24,9 +25,9 @@ export const listTimes = (db, ownerId, { from, until }) =>
 export const countSeatsByDay = (db, ownerId, now) =>
   db.all(sql`
     select (start at time zone interval '+05:30')::date as date,
-      count(*) filter (where not booked and not blocked) as free,
+      count(*) filter (where not booked and not blocked and start > ${now}) as free,
       count(*) filter (where booked) as taken
-    from slots where owner_id = ${ownerId} and start > ${now}
+    from slots where owner_id = ${ownerId} and start >= ${indiaInstant(indiaDate(now))}
     group by 1 order by 1`);
 
 /** Passes over any that a slot made meanwhile overlaps. */
@@ -59,8 +60,7 @@ export const deleteFreeSlotsBefore = (db, ownerId, instant) =>
 /** The live appointments on these slots. A slot held for a teleconsult has none. */
 export const listBookingsOn = (db, slotIds) =>
   db.all(sql`
-    select a.id, a.start, a.mode, m.name as patient_name,
-      a.status in ('booked', 'confirmed') as is_open
+    select a.id, a.start, a.mode, a.status, m.name as patient_name
     from appointments a left join members m on m.id = a.member_id
     where a.slot_id = any(${slotIds}) and a.status <> 'cancelled'
     order by a.start, a.id`);

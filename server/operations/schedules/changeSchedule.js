@@ -1,3 +1,4 @@
+import { isOpen } from '../../../rules/appointments.js';
 import { found, Problem } from '../../../rules/Problem.js';
 import { faultInLeave } from '../../../rules/schedules.js';
 import { indiaDate } from '../../../rules/time.js';
@@ -10,16 +11,19 @@ import { scheduleOf } from './readSchedule.js';
 import { planFor, refreshOrRefuse, refreshSlots } from './refreshSlots.js';
 import { storeHours } from './replaceHours.js';
 
-/** Cancels the bookings that staff saw and named, unless they are no longer in the way. */
+/** Cancels, and gives, those of the bookings that staff saw and named that are still in the way. */
 const clearTheWay = async (tx, owner, { appointmentIds, reason, by, at }) => {
   const { strandedIds } = await planFor(tx, owner, at);
-  for (const { id, isOpen } of await listBookingsOn(tx, strandedIds)) {
-    if (!isOpen || !appointmentIds.includes(id)) continue;
-    const { slotId } = await lockAppointment(tx, id);
-    if (strandedIds.includes(slotId)) {
-      await moveAppointment(tx, { id }, { status: 'cancelled', reason, by, at });
-    }
+  const cancelled = [];
+  for (const booking of await listBookingsOn(tx, strandedIds)) {
+    if (!appointmentIds.includes(booking.id)) continue;
+    const appointment = await lockAppointment(tx, booking.id);
+    if (!isOpen(appointment) || !strandedIds.includes(appointment.slotId)) continue;
+
+    await moveAppointment(tx, appointment, { status: 'cancelled', reason, by, at });
+    cancelled.push(booking);
   }
+  return cancelled;
 };
 
 /** The change, the cancellations that it needs and its slots happen together or not at all. */
@@ -28,8 +32,8 @@ const changeAround = ({ database, clock }, caller, { ownerId, cancel }, change) 
     const now = clock.now();
     const owner = await lockOwnerFor(tx, caller, ownerId);
     await change(tx, owner, now);
-    if (cancel) await clearTheWay(tx, owner, { ...cancel, by: caller, at: now });
-    await refreshOrRefuse(tx, owner, now);
+    const cancelled = cancel && (await clearTheWay(tx, owner, { ...cancel, by: caller, at: now }));
+    await refreshOrRefuse(tx, owner, now, cancelled);
     return scheduleOf(tx, owner, now);
   });
 

@@ -1,3 +1,4 @@
+import { isOpen } from '../../../rules/appointments.js';
 import { planSlots } from '../../../rules/planSlots.js';
 import { Problem } from '../../../rules/Problem.js';
 import { openDates } from '../../../rules/schedules.js';
@@ -43,13 +44,17 @@ export const refreshSlots = async (tx, owner, now) => {
   return strandedIds;
 };
 
-/** Ends a change of hours or leave, and refuses it if it would strand a booking. */
-export const refreshOrRefuse = async (tx, owner, now) => {
+/**
+ * Ends a change of hours or leave, and refuses it if it would strand a booking. A refusal brings
+ * back those that the change had `cancelled`, so it lists them too.
+ */
+export const refreshOrRefuse = async (tx, owner, now, cancelled = []) => {
   const strandedIds = await refreshSlots(tx, owner, now);
   if (strandedIds.length === 0) return;
 
   const bookings = await listBookingsOn(tx, strandedIds);
   if (bookings.length < strandedIds.length) throw new Problem('hold_in_the_way');
-  const open = bookings.filter(({ isOpen }) => isOpen);
-  if (open.length > 0) throw new Problem('bookings_in_the_way', { bookings: open });
+  const open = bookings.filter(isOpen);
+  if (open.length > 0)
+    throw new Problem('bookings_in_the_way', { bookings: [...cancelled, ...open] });
 };

@@ -33,7 +33,7 @@ export const VisitFacts = ({ visit, now }) => {
   );
 
   return (
-    <Stack gap="medium" padding="large">
+    <Stack gap="medium" padding="medium">
       <Facts
         facts={[
           { label: t('facts.when'), value: when },

@@ -33,7 +33,7 @@ export const BookingAmount = ({ booking }) => {
   return (
     <>
       <Strip title={t('title')} />
-      <Inline gap="huge" padding="large">
+      <Inline gap="huge" padding="medium">
         <Stack grow>
           <Amounts lines={lines} />
         </Stack>

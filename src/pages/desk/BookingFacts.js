@@ -29,7 +29,7 @@ export const BookingFacts = ({
         { label: t('facts.allergies'), value: member?.allergies, color: 'danger', bold: true },
         contact && {
           label: t('facts.contact'),
-          value: dotted(contact.name, format.phone(contact.phone)),
+          value: dotted(member?.relation !== 'self' && contact.name, format.phone(contact.phone)),
         },
         tasks.length > 0 && {
           label: t('facts.concierge'),

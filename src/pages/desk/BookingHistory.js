@@ -27,7 +27,7 @@ export const BookingHistory = ({ events, now }) => {
   return (
     <>
       <Strip title={t('desk:history.title')} />
-      <Stack padding="large">
+      <Stack padding="medium">
         <Timeline steps={events.map(stepOf)} />
       </Stack>
     </>

@@ -39,7 +39,7 @@ export const BookingPane = ({ known, onClose }) => {
       footer={(isOpen(booking) || moves.problem) && <VisitMoves {...moves} />}
       onClose={onClose}
     >
-      <Stack gap="medium" padding="large">
+      <Stack gap="medium" padding="medium">
         <BookingFacts booking={booking} now={moves.now} />
         <Inline align="stretch">
           {phone && <Button icon="call" label={t('call')} onPress={() => dial(phone)} />}

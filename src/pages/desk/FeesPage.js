@@ -20,7 +20,7 @@ export const FeesPage = () => {
 
   const amounts = (name, paiseOf, color) => ({
     title: t(`columns.${name}`),
-    width: isTablet ? 160 : 64,
+    width: isTablet ? 160 : 56,
     isNumber: true,
     cell: row =>
       paiseOf(row) > 0 ? (
@@ -36,7 +36,11 @@ export const FeesPage = () => {
     amounts('visit', ({ feePaise }) => feePaise),
     isTablet && offerSwitch.partner && amounts('cashback', cashbackOf, 'success'),
     amounts('tele', ({ teleFeePaise }) => teleFeePaise),
-    isTablet && { width: 64, isNumber: true, cell: () => <Icon name="edit" color="primaryText" /> },
+    {
+      width: isTablet ? 64 : 24,
+      isNumber: true,
+      cell: () => <Icon name="edit" color="primaryText" />,
+    },
   ];
 
   return (

@@ -1,6 +1,7 @@
 import { modesServing } from '../../rules/schedules.js';
 import { selectPage } from '../database/paging.js';
 import { sql, when } from '../database/sql.js';
+import { isFreeNow } from './availability.js';
 import { nextSlotOf } from './nextSlot.js';
 
 const FARTHEST = sql`1e6::float8`;
@@ -21,7 +22,7 @@ const remoteness = ({ lat, lon }) => sql`
   coalesce((p.lat - ${lat}) ^ 2 + ((p.lon - ${lon}) * ${Math.cos((lat * Math.PI) / 180)}) ^ 2, ${FARTHEST})`;
 
 const rankFor = ({ mode, origin }, now) => {
-  if (mode === 'tele') return sql`(d.available_until > ${now} is not true)::int`;
+  if (mode === 'tele') return sql`(not ${isFreeNow(now)})::int`;
   return origin ? remoteness(origin) : FARTHEST;
 };
 
@@ -29,7 +30,7 @@ const nextSlot = ({ mode, date }, now) =>
   nextSlotOf(sql`d.id`, { modes: mode && modesServing(mode), date }, now);
 
 const profile = (filters, now) => sql`
-  d.*, d.available_until > ${now} is true as available_now, ${nextSlot(filters, now)} as next_slot,
+  d.*, ${isFreeNow(now)} as available_now, ${nextSlot(filters, now)} as next_slot,
   (select to_json(place) from (
     select id, type, name, city_id as "cityId", address, locality, phone, lat, lon, offer
     from partners where id = d.partner_id and active) place) as partner`;
@@ -50,7 +51,7 @@ export const listDoctorProfiles = (db, filters, now) => {
       select ${profile(filters, now)} from (
         select d.*, ${rankFor(filters, now)} as rank ${practising(filters)}
           ${when(specialty, sql`and lower(d.specialty) = lower(${specialty})`)}
-          ${when(availableNow, sql`and d.available_until > ${now}`)}
+          ${when(availableNow, sql`and ${isFreeNow(now)}`)}
           ${when(words.length, sql`and lower(concat_ws(' ', d.name, d.specialty, p.name)) like all(${patterns})`)}
         order by rank, d.id offset 0) d
       where ${date ? sql`${nextSlot(filters, now)} is not null` : sql`true`}`,

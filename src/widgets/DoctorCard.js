@@ -33,7 +33,7 @@ export const DoctorCard = ({ doctor, mode, now, actionLabel, onPress }) => {
   const format = useFormat();
   const { name, specialty, qualifications, partner, distanceKm, nextSlot } = doctor;
   const { isOnline } = use(ConnectionContext);
-  const isRemote = mode === 'tele' || !partner;
+  const isRemote = (mode === 'tele' && doctor.teleEnabled) || !partner;
   const label = actionLabel ?? t(nextSlot ? 'book' : 'view');
 
   return (

@@ -6,6 +6,7 @@ import { useOrdersInfiniteQuery } from '../../api/orders';
 import { useFollowUp } from '../../hooks/useFollowUp';
 import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { SCREENS } from '../../screenNames';
 import { AppointmentCard } from '../../widgets/AppointmentCard';
 import { Button } from '../../widgets/Button';
@@ -35,6 +36,7 @@ export const AppointmentList = ({ when, memberId }) => {
   const { navigate } = useNavigation();
   const now = useNow();
   const query = useAppointmentsInfiniteQuery({ when, memberId }, usePolling());
+  useRefreshOnReturn(query);
   return (
     <PagedList
       query={query}
@@ -54,6 +56,7 @@ export const OrderList = ({ memberId }) => {
   const { navigate } = useNavigation();
   const now = useNow();
   const query = useOrdersInfiniteQuery({ memberId }, usePolling());
+  useRefreshOnReturn(query);
   return (
     <PagedList
       query={query}

@@ -27,7 +27,7 @@ const CallActions = ({ appointment }) => {
       <JoinButton
         appointment={appointment}
         now={now}
-        onJoin={() => navigate(SCREENS.room, { appointmentId: appointment.id })}
+        onJoin={() => navigate(SCREENS.room, { appointmentId: appointment.id, known: appointment })}
       />
       <EmergencyNote isCentred />
     </>

@@ -8,6 +8,7 @@ import { useAppointmentsInfiniteQuery } from '../../api/appointments';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { SCREENS } from '../../screenNames';
 import { AppointmentCard } from '../../widgets/AppointmentCard';
 import { JoinButton } from '../../widgets/JoinButton';
@@ -20,27 +21,27 @@ export const NextAppointment = () => {
   const { navigate } = useNavigation();
   const isOnline = useIsOnline();
   const now = useNow(SECOND);
-  const upcoming = useItems(useAppointmentsInfiniteQuery({ when: 'upcoming' }, usePolling(MINUTE)));
+  const query = useAppointmentsInfiniteQuery({ when: 'upcoming' }, usePolling(MINUTE));
+  useRefreshOnReturn(query);
+
+  const upcoming = useItems(query);
   const next =
     upcoming?.find(each => roomState(each, now) === 'open') ??
     upcoming?.find(each => isUpcoming(each, now));
   if (!next) return null;
 
+  const params = { appointmentId: next.id, known: next };
   return (
     <AppointmentCard
       appointment={next}
       now={now}
       title={t('next')}
       meta={isOnline ? undefined : t('savedCopy')}
-      onPress={() => navigate(SCREENS.appointment, { appointmentId: next.id, known: next })}
+      onPress={() => navigate(SCREENS.appointment, params)}
     >
       {next.kind === 'tele' && (
         <Stack padding="medium">
-          <JoinButton
-            appointment={next}
-            now={now}
-            onJoin={() => navigate(SCREENS.room, { appointmentId: next.id })}
-          />
+          <JoinButton appointment={next} now={now} onJoin={() => navigate(SCREENS.room, params)} />
         </Stack>
       )}
     </AppointmentCard>

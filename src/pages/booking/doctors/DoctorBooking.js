@@ -46,6 +46,7 @@ export const DoctorBooking = ({ doctor, memberId, firstMode, date }) => {
   const checkOut = slot =>
     navigation.navigate(SCREENS.teleconsultCheckout, {
       doctorId,
+      known: doctor,
       slot,
       mode,
       memberId: patient.member?.id,
@@ -74,10 +75,10 @@ export const DoctorBooking = ({ doctor, memberId, firstMode, date }) => {
       />
     </SlotFooter>
   ) : (
-    <SlotFooter choice={choice} labelKey="doctor.continueWith" onTake={checkOut}>
+    <SlotFooter hasCheckout choice={choice} labelKey="doctor.continueWith" onTake={checkOut}>
       <TermsLine
         cost={t('doctor.payNext', { amount: feeFor(mode) })}
-        perk={t('doctor.refundable')}
+        perk={t('doctor.private')}
         patient={patient}
       />
     </SlotFooter>

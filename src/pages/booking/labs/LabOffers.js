@@ -4,11 +4,9 @@ import { View } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
 import { useFormat } from '../../../localization/useFormat';
 import { Card, Divided } from '../../../widgets/Card';
-import { Inline } from '../../../widgets/Layout';
 import { Note } from '../../../widgets/Note';
 import { Price } from '../../../widgets/Price';
 import { Row } from '../../../widgets/Row';
-import { Meta } from '../../../widgets/Text';
 
 export const LabPrice = ({ offer: { pricePaise, mrpPaise, discountPct } }) => (
   <Price
@@ -43,13 +41,12 @@ export const LabOffers = ({ offers, cityName, chosen, onChoose }) => {
               isChosen={offer === chosen}
               onPress={() => onChoose(offer.partnerId)}
             >
-              <Inline wrap gap="tiny">
-                <Note icon="accredited" color="info" text={t('labs.accredited')} />
-                <Meta>{format.km(offer.distanceKm)}</Meta>
-              </Inline>
-              <Meta>
-                {offer.nextSlot ? format.moment(offer.nextSlot.start, now) : t('slots.none')}
-              </Meta>
+              <Note icon="accredited" color="info" text={t('labs.accredited')} />
+              <Note icon="place" text={format.km(offer.distanceKm)} />
+              <Note
+                icon="clock"
+                text={offer.nextSlot ? format.moment(offer.nextSlot.start, now) : t('slots.none')}
+              />
             </Row>
           ))}
         </Divided>

@@ -10,13 +10,14 @@ import { ProblemCard } from '../../../widgets/ProblemCard';
 
 /**
  * The button that takes the chosen slot, under any refusal and its children. Once `prepare` has said
- * to go on, it warns of a slot that is too soon to be changed afterwards.
+ * to go on, it warns of a slot that is too soon to be changed afterwards, unless a checkout will.
  */
 export const SlotFooter = ({
   choice: { slot, now },
   labelKey,
   problem,
   prepare,
+  hasCheckout,
   onTake,
   children,
 }) => {
@@ -28,7 +29,7 @@ export const SlotFooter = ({
 
   const press = async () => {
     if (prepare && !(await prepare())) return;
-    if (canChange(slot, now)) await onTake(slot);
+    if (hasCheckout || canChange(slot, now)) await onTake(slot);
     else setIsWarning(true);
   };
 

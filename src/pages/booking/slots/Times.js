@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { indiaMinute } from '../../../../rules/time';
 import { spacing } from '../../../globalStyles';
 import { useFormat } from '../../../localization/useFormat';
+import { Pick, PickGroup } from '../../../widgets/Pick';
 import { Meta } from '../../../widgets/Text';
-import { Pick, PickGroup } from './Pick';
 
 const ENDS_AT_HOUR = { morning: 12, afternoon: 17, evening: 24 };
 
@@ -14,9 +14,10 @@ const partOf = ({ start }) =>
 
 /** A day's free slots, by part of the day. */
 export const Times = ({ slots, chosen, onPick }) => {
-  const { t } = useTranslation('booking', { keyPrefix: 'slots' });
+  const { t, i18n } = useTranslation('booking', { keyPrefix: 'slots' });
   const format = useFormat();
-  const columns = useWindowDimensions().fontScale > 1 ? 3 : 4;
+  // Hindi spells out the part of the day in each time.
+  const columns = useWindowDimensions().fontScale > 1 || i18n.language === 'hi' ? 3 : 4;
 
   const cell = slot => {
     const isChosen = slot.start === chosen?.start;

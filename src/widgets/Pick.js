@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../globalStyles';
-import { Icon } from '../../../widgets/Icon';
-import { Inline, Stack } from '../../../widgets/Layout';
-import { Tap } from '../../../widgets/Tap';
-import { Text } from '../../../widgets/Text';
+import { colors, radii, spacing } from '../globalStyles';
+import { Icon } from './Icon';
+import { Inline, Stack } from './Layout';
+import { Tap } from './Tap';
+import { Text } from './Text';
 
 /** One of a group of days or times. */
 export const Pick = ({ isChosen, disabled, style, ...rest }) => (

@@ -2,50 +2,47 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { indiaDate } from '../../../../rules/time';
-import { spacing } from '../../../globalStyles';
-import { useFormat } from '../../../localization/useFormat';
-import { SideScroll } from '../../../widgets/Chip';
-import { Text } from '../../../widgets/Text';
+import { indiaDate } from '../../rules/time';
+import { spacing } from '../globalStyles';
+import { useFormat } from '../localization/useFormat';
+import { SideScroll } from './Chip';
 import { Pick, PickGroup } from './Pick';
+import { Text } from './Text';
 
-const DAY_WIDTH = 68;
+const DAY_WIDTH = 59;
 const DAYS_BEFORE_CHOSEN = 2;
 
-const Day = ({ day: { date, free, total }, now, isChosen, ...pick }) => {
-  const { t } = useTranslation('booking');
+const Day = ({ day: { date, note, disabled }, now, isChosen, ...pick }) => {
+  const { t } = useTranslation();
   const format = useFormat();
-  const hasRoom = free > 0;
-  const whyNot = total > 0 ? 'slots.full' : 'slots.closed';
-  const room = t(hasRoom ? 'slots.free' : whyNot, { count: free });
-  const plainColor = hasRoom ? 'ink' : 'muted';
+  const plainColor = disabled ? 'muted' : 'ink';
   const color = isChosen ? 'surface' : plainColor;
 
   return (
     <Pick
-      aria-label={`${format.relativeDay(date, now)}, ${room}`}
+      aria-label={`${format.relativeDay(date, now)}, ${note}`}
       isChosen={isChosen}
-      disabled={!hasRoom}
+      disabled={disabled}
       {...pick}
     >
       <Text variant="caption" color={color}>
-        {date === indiaDate(now) ? t('common:today') : format.weekday(date)}
+        {date === indiaDate(now) ? t('today') : format.weekday(date)}
       </Text>
       <Text variant="h2" color={color}>
         {format.dayOfMonth(date)}
       </Text>
-      <Text variant="caption" color={color}>
-        {room}
+      <Text variant="caption" color={color} align="center">
+        {note}
       </Text>
     </Pick>
   );
 };
 
-/** The days ahead with their free counts, scrolled to keep the chosen one in view. */
-export const Days = ({ days, date, now, onPick }) => {
+/** Days to choose from, `[{ date, note, disabled? }]`, scrolled to keep the chosen one in view. */
+export const DayStrip = ({ days, date, now, dayWidth = DAY_WIDTH, onPick }) => {
   const format = useFormat();
   const strip = useRef(null);
-  const width = DAY_WIDTH * useWindowDimensions().fontScale;
+  const width = dayWidth * useWindowDimensions().fontScale;
   const index = days.findIndex(day => day.date === date);
   const x = Math.max(0, index - DAYS_BEFORE_CHOSEN) * (width + spacing.small);
 

@@ -39,7 +39,13 @@ export const VisitFacts = ({ visit, now }) => {
           { label: t('facts.when'), value: when },
           {
             label: t('facts.where'),
-            value: <TwoLines bold={false} title={partner.name} subtitle={partner.address} />,
+            value: (
+              <TwoLines
+                bold={false}
+                title={partner.name}
+                subtitle={dotted(partner.address, partner.locality)}
+              />
+            ),
           },
           { label: t('facts.doctor'), value: visit.doctorName },
           patientPhone && { label: t('facts.phone'), value: format.phone(patientPhone) },

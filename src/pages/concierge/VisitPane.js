@@ -27,10 +27,18 @@ export const VisitPane = ({ visit, now, onChanged, onClose }) => {
   const claim = useSubmit(useClaimVisitMutation());
   const mark = useSubmit(useMarkTaskMutation());
   const isQueued = Boolean(nextTask(visit)) && nextTask(visit).agentId !== user.id;
-  const show = ({ data }) => data && onChanged(data);
+
+  const take = async () => onChanged((await claim.submit({ id: visit.id })).data ?? visit);
+
+  // The tick shows at once, and goes back if the server refuses.
+  const tick = async (task, status) => {
+    const ticked = { ...task, status, doneAt: now };
+    onChanged({ ...visit, tasks: visit.tasks.map(each => (each === task ? ticked : each)) });
+    onChanged((await mark.submit({ id: task.id, status })).data ?? visit);
+  };
 
   const action = isQueued
-    ? { kind: 'filled', label: t('take'), onPress: () => claim.submit({ id: visit.id }).then(show) }
+    ? { kind: 'filled', label: t('take'), onPress: take }
     : {
         icon: 'attach',
         label: t('attachBill'),
@@ -66,7 +74,7 @@ export const VisitPane = ({ visit, now, onChanged, onClose }) => {
             visit={visit}
             now={now}
             disabled={!isOnline || mark.isBusy || task.agentId !== user.id}
-            onChange={status => mark.submit({ id: task.id, status }).then(show)}
+            onChange={status => tick(task, status)}
           />
         ))}
       </Divided>

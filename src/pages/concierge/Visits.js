@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useConciergeVisitsInfiniteQuery } from '../../api/concierge';
 import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { EmptyState } from '../../widgets/EmptyState';
 import { PagedTable, useItems } from '../../widgets/PagedList';
 import { SplitView } from '../../widgets/SplitView';
@@ -19,6 +20,7 @@ export const Visits = ({ view, children }) => {
   const now = useNow();
   const isFocused = useIsFocused();
   const query = useConciergeVisitsInfiniteQuery({ view }, usePolling());
+  useRefreshOnReturn(query);
   const columns = useVisitColumns(now);
   const [{ id, changed }, choose] = useState({});
 

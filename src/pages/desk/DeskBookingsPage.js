@@ -5,6 +5,7 @@ import { indiaDate } from '../../../rules/time';
 import { useAppointmentsInfiniteQuery } from '../../api/appointments';
 import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { EmptyState } from '../../widgets/EmptyState';
 import { PagedTable } from '../../widgets/PagedList';
 import { SplitView } from '../../widgets/SplitView';
@@ -29,6 +30,7 @@ export const DeskBookingsPage = () => {
   const [selected, setSelected] = useState(null);
   const { search, q } = useSearch(t('search.patient'));
   const query = useAppointmentsInfiniteQuery({ ...VIEWS[view](now), q }, usePolling());
+  useRefreshOnReturn(query);
   const columns = useBookingColumns(now);
 
   const counts = query.data?.pages[0].counts ?? {};

@@ -1,16 +1,20 @@
+import { StyleSheet } from 'react-native';
+
 import { ChoiceBar } from '../../widgets/ChoiceBar';
 import { Inline, Stack } from '../../widgets/Layout';
 import { SearchField } from '../../widgets/SearchField';
-import { useIsTablet } from '../../widgets/useIsTablet';
 
-/** A table's filter and search: side by side on a tablet, one above the other on a phone. */
-export const ListTools = ({ filter, search }) => {
-  const isTablet = useIsTablet();
-  const Box = isTablet ? Inline : Stack;
-  return (
-    <Box gap={isTablet ? 'medium' : 'small'} align="stretch">
-      <ChoiceBar {...filter} style={isTablet && { width: 400 }} />
-      <SearchField {...search} grow={isTablet} />
-    </Box>
-  );
-};
+/** A table's filter and search, side by side where there is room. */
+export const ListTools = ({ filter, search }) => (
+  <Inline wrap align="stretch">
+    <ChoiceBar {...filter} style={styles.filter} />
+    <Stack style={styles.search}>
+      <SearchField {...search} />
+    </Stack>
+  </Inline>
+);
+
+const styles = StyleSheet.create({
+  filter: { flexBasis: 380, flexGrow: 1, flexShrink: 1 },
+  search: { flexBasis: 200, flexGrow: 9 },
+});

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { SEXES } from '../../../rules/members';
 import { useFormat } from '../../localization/useFormat';
@@ -11,11 +12,19 @@ import { barStyles, HeightField } from './HeightField';
 import { MeasureGuide } from './MeasureGuide';
 import { NumberField } from './NumberField';
 
-const MemberField = ({ choice: { member, open } }) => {
+const MemberField = ({ form: { member, chooseMember } }) => {
   const { t } = useTranslation('calculators');
   const format = useFormat();
   const name = member && format.firstName(member);
-  return <SelectField grow label={t('for')} text={name} placeholder={t('choose')} onPress={open} />;
+  return (
+    <SelectField
+      grow
+      label={t('for')}
+      text={name}
+      placeholder={t('choose')}
+      onPress={chooseMember}
+    />
+  );
 };
 
 const SexField = ({ form }) => {
@@ -33,10 +42,6 @@ const SexField = ({ form }) => {
   );
 };
 
-/** Left out where the formula does not take it, as with a man's hip. */
-const Measurement = ({ name, form }) =>
-  name in form.inputs && <NumberField name={name} form={form} />;
-
 const PARTS = {
   member: MemberField,
   sex: SexField,
@@ -45,12 +50,19 @@ const PARTS = {
   guide: MeasureGuide,
 };
 
-export const CalculatorForm = ({ kind, form, choice }) =>
-  FORMS[kind].rows.map(names => (
-    <Inline key={names.join()} align="flex-start">
+/** Large text gets a row for each field. One that the formula does not take, a man's hip, is left out. */
+export const CalculatorForm = ({ kind, form }) => {
+  const { fontScale } = useWindowDimensions();
+  const rows = FORMS[kind].rows.map(names =>
+    names.filter(name => name in PARTS || name in form.inputs)
+  );
+
+  return (fontScale > 1 ? rows.flat().map(name => [name]) : rows).map(names => (
+    <Inline key={names[0]} align="flex-start">
       {names.map(name => {
-        const Part = PARTS[name] ?? Measurement;
-        return <Part key={name} name={name} form={form} choice={choice} />;
+        const Part = PARTS[name] ?? NumberField;
+        return <Part key={name} name={name} form={form} />;
       })}
     </Inline>
   ));
+};

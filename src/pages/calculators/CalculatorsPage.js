@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePatientChoice } from '../../hooks/usePatientChoice';
@@ -23,7 +23,7 @@ import { useHistory } from './useHistory';
 // A new result scrolls into view, under this much of the form that gave it.
 const FORM_LEFT_IN_VIEW = 260;
 
-const Save = ({ form: { isSaved, save }, member }) => {
+const Save = ({ form: { member, isSaved, save } }) => {
   const { t } = useTranslation('calculators');
   const name = useFormat().firstName(member);
   const isOnline = useIsOnline();
@@ -47,14 +47,10 @@ export const CalculatorsPage = ({ navigation, route }) => {
   const choice = usePatientChoice({ offersCity: false });
   const { member } = choice;
   const history = useHistory(member, kind);
-  const form = useCalculator(kind, member, history.all);
+  const form = useCalculator(kind, choice, history.all);
   const { result } = form;
   const page = useRef(null);
 
-  const submit = () => {
-    Keyboard.dismiss();
-    form.submit();
-  };
   const reveal = ({ nativeEvent: { layout } }) =>
     page.current?.scrollTo({ y: Math.max(0, layout.y - FORM_LEFT_IN_VIEW) });
 
@@ -62,12 +58,16 @@ export const CalculatorsPage = ({ navigation, route }) => {
     <AppFrame
       title={t('title')}
       toolbar={<KindTabs kind={kind} onChange={chosen => navigation.setParams({ kind: chosen })} />}
-      footer={result && member && <Save form={form} member={member} />}
+      footer={result && member && <Save form={form} />}
     >
       <PageScroll key={kind} ref={page}>
-        <CalculatorForm kind={kind} form={form} choice={choice} />
+        <CalculatorForm kind={kind} form={form} />
         <ProblemCard problem={form.isImpossible && { code: 'impossible_result' }} />
-        <Button kind={result ? 'outlined' : 'filled'} label={t('calculate')} onPress={submit} />
+        <Button
+          kind={result ? 'outlined' : 'filled'}
+          label={t('calculate')}
+          onPress={form.submit}
+        />
         {result ? (
           <View onLayout={reveal}>
             <ResultCard result={result} member={member} />

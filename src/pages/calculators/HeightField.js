@@ -33,6 +33,7 @@ export const HeightField = ({ form }) => {
         <FeetAndInches form={form} />
       )}
       <ChoiceField
+        grow={heightUnit === 'cm'}
         label={t('fields.heightUnit')}
         options={['cm', 'feet'].map(value => ({ value, label: t(`units.${value}`) }))}
         value={heightUnit}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { calculate } from '../../../rules/calculators';
@@ -14,7 +15,7 @@ import { readInputs, startingValues } from './typedInputs';
  * The five forms share what was typed, and each member keeps their own. A `result` shows from
  * `submit()` until an input changes, so it never stands beside figures that did not give it.
  */
-export const useCalculator = (kind, member, entries) => {
+export const useCalculator = (kind, { member, open: chooseMember }, entries) => {
   const dispatch = useDispatch();
   const { id: ownerId } = useUser();
   const clockOffset = useSelector(selectClockOffset);
@@ -34,6 +35,8 @@ export const useCalculator = (kind, member, entries) => {
   const result = value ? { ...asked, inputs, value } : undefined;
 
   return {
+    member,
+    chooseMember,
     values,
     inputs,
     result,
@@ -42,6 +45,7 @@ export const useCalculator = (kind, member, entries) => {
     isWrong: name => wasTried && inputs[name] === null,
     set: changes => setTyped(all => ({ ...all, [memberId]: { ...all[memberId], ...changes } })),
     submit: () => {
+      Keyboard.dismiss();
       const createdAt = after(Date.now(), clockOffset).toISOString();
       setAsked({ id: randomKey(), kind, memberId, inputs, createdAt });
     },

@@ -18,12 +18,12 @@ export const lockCharge = (tx, id) =>
 export const updateCharge = (db, id, changes) =>
   db.one(sql`update charges set ${assignments(changes)} where id = ${id} returning *`);
 
-/** Takes charges that are due a check, and keeps other processes off them until `until`. */
+/** Takes charges that are due a check, live ones first, and keeps others off them until `until`. */
 export const claimDueCharges = (db, { now, until, limit }) =>
   db.all(sql`
     with due as (
       select id from charges where next_check_at <= ${now}
-      order by next_check_at limit ${limit} for no key update skip locked)
+      order by status <> 'pending', next_check_at limit ${limit} for no key update skip locked)
     update charges c set next_check_at = ${until} from due where c.id = due.id returning c.*`);
 
 /** Does nothing if the charge has moved on since it was read, since that set its own next check. */

@@ -20,6 +20,15 @@ const linkFrom = link => {
 
 const refundFrom = ({ id, amount, status }) => ({ id, amountPaise: amount, status });
 
+/** One that cannot be read is passed over, like any event that we do not know. */
+const parseEvent = rawBody => {
+  try {
+    return { ...JSON.parse(rawBody) };
+  } catch {
+    return {};
+  }
+};
+
 const isSigned = (text, secret, signature = '') =>
   isSameSecret(signature, createHmac('sha256', secret).update(text).digest('hex'));
 
@@ -84,7 +93,7 @@ export const createRazorpay = settings => {
     /** What an event is about, or null if Razorpay did not sign these very bytes. */
     readEvent: (rawBody, signature) => {
       if (!isSigned(rawBody, settings.razorpayWebhookSecret, signature)) return null;
-      const { event, payload } = JSON.parse(rawBody);
+      const { event, payload } = parseEvent(rawBody);
       const link = payload?.payment_link?.entity;
       return {
         linkId: link?.id,

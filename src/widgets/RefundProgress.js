@@ -12,6 +12,11 @@ const LOOKS = {
   failed: { tone: 'danger', icon: 'error' },
 };
 
+export const RefundStatus = ({ status }) => {
+  const { t } = useTranslation('wallet');
+  return <StatusTag label={t(`refund.statuses.${status}`)} {...LOOKS[status]} />;
+};
+
 /** Where the money for an order or a teleconsult has got to on its way back. Nothing with no refunds. */
 export const RefundProgress = ({ refunds }) => {
   const { t } = useTranslation('wallet', { keyPrefix: 'refund' });
@@ -23,7 +28,7 @@ export const RefundProgress = ({ refunds }) => {
       {refunds.map(({ id, amountPaise, status, destination, createdAt, endedAt }) => (
         <Stack key={id} gap="tiny" padding="medium">
           <Inline justify="space-between" wrap>
-            <StatusTag label={t(`statuses.${status}`)} {...LOOKS[status]} />
+            <RefundStatus status={status} />
             <Text variant="h3">{format.rupees(amountPaise)}</Text>
           </Inline>
           <Meta>

@@ -1,5 +1,6 @@
 import { TEST_LOGINS } from '../../dev/demo/testLogins.js';
 import { TABLET } from '../journeys/support/journey.js';
+import { openPayPage } from '../journeys/support/openPayPage.js';
 import { makeCashback } from '../support/makeCashback.js';
 import { makeOrder, makeShop } from '../support/makeOrders.js';
 import { capture } from './support/capture.js';
@@ -26,7 +27,23 @@ tour('the pharmacy’s orders', async ({ open, world }) => {
   await capture(newcomer, 'pharmacy-empty');
 });
 
-tour('the wallet', async ({ open, world }) => {
+tour('a family’s orders', async ({ open }) => {
+  const meera = await open(TEST_LOGINS.patient);
+  await meera.openTab('Bookings');
+  await meera.tap('Orders');
+  await meera.tap(/Out for delivery/);
+  await capture(meera, 'order-on-its-way');
+  await meera.tap('Back');
+  await meera.tap(/Delivered.*Telmora/);
+  await capture(meera, 'order-delivered');
+  await meera.tap('Back');
+  await capture(meera, 'order-cards');
+  await meera.tap(/Order placed/);
+  await meera.tap('Cancel order');
+  await capture(meera, 'order-cancel');
+});
+
+tour('the wallet, and orders that it paid for', async ({ open, world }) => {
   const { patient, pharmacy } = await makeShop(world);
   const meera = await open(patient);
   await meera.openTab('Wallet');
@@ -51,4 +68,10 @@ tour('the wallet', async ({ open, world }) => {
   await meera.sees('₹100 of');
   await meera.tap(/Spent at checkout/);
   await capture(meera, 'order-unpaid', { withStates: true });
+
+  const browser = await openPayPage(meera, /^Pay now/);
+  await capture(browser, 'payment-stand-in');
+  await browser.tap('Pay ₹55');
+  await browser.sees('Payment received');
+  await capture(browser, 'payment-return');
 });

@@ -52,3 +52,4 @@ create table order_events (
   at timestamptz not null,
   primary key (order_id, id)
 );
+create index on order_events (by_user_id) where by_user_id is not null;

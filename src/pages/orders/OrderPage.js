@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { isUnfulfilled, orderCode } from '../../../rules/orders';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Bill } from '../../widgets/Bill';
 import { Loaded, shownData } from '../../widgets/Loaded';
-import { Callout } from '../../widgets/Note';
+import { Callout, Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';
 import { RefundProgress } from '../../widgets/RefundProgress';
 import { OrderActions } from './OrderActions';
@@ -14,9 +15,21 @@ import { PayNow } from './PayNow';
 import { PharmacyFacts } from './PharmacyFacts';
 import { useLiveOrder } from './useLiveOrder';
 
-const totalKeyOf = order => {
-  if (isUnfulfilled(order)) return 'total';
-  return order.placedAt ? 'paid' : 'toPay';
+/** What is left to pay or, after that, the order's whole price. */
+const OrderBill = ({ order }) => {
+  const { t } = useTranslation('orders');
+  const { status, walletPaise } = order;
+  if (status === 'pending_payment') {
+    return <Bill itemised bill={order} walletPaise={walletPaise} totalLabel={t('toPay')} />;
+  }
+  return (
+    <>
+      <Bill itemised bill={order} totalLabel={t(isUnfulfilled(order) ? 'total' : 'paid')} />
+      {walletPaise > 0 && (
+        <Note icon="wallet" text={t('fromWallet', { amount: formatRupees(walletPaise) })} />
+      )}
+    </>
+  );
 };
 
 export const OrderPage = ({ route }) => {
@@ -33,7 +46,7 @@ export const OrderPage = ({ route }) => {
     >
       <PageScroll>
         <Loaded query={query}>
-          {({ refunds, refillAt, walletPaise }) => (
+          {({ refunds, refillAt }) => (
             <>
               <OrderProgress order={order} />
               <RefundProgress refunds={refunds} />
@@ -41,12 +54,7 @@ export const OrderPage = ({ route }) => {
                 <Callout icon="monthly" text={t('refill', { date: format.dayMonth(refillAt) })} />
               )}
               <PharmacyFacts order={order} />
-              <Bill
-                itemised
-                bill={order}
-                walletPaise={walletPaise}
-                totalLabel={t(totalKeyOf(order))}
-              />
+              <OrderBill order={order} />
             </>
           )}
         </Loaded>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { processorShare } from '../../../rules/payments';
-import { msUntil, SECOND } from '../../../rules/time';
+import { MINUTE, msUntil, SECOND } from '../../../rules/time';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
@@ -17,8 +17,8 @@ export const PayNow = ({ order }) => {
   const toast = useToast();
   const isOnline = useIsOnline();
   const { device } = useServices();
-  const seconds = Math.floor(msUntil(order.payBy, useNow(SECOND)) / SECOND);
-  const hindrance = (seconds <= 0 && t('payLapsed')) || (!order.payUrl && t('noLink'));
+  const minutes = Math.ceil(msUntil(order.payBy, useNow(SECOND)) / MINUTE);
+  const hindrance = (minutes <= 0 && t('payLapsed')) || (!order.payUrl && t('noLink'));
 
   const pay = async () => {
     if (!(await device.openLink(order.payUrl))) toast(t('notOpened'));
@@ -26,7 +26,7 @@ export const PayNow = ({ order }) => {
 
   return (
     <>
-      <Meta align="center">{hindrance || t('payWithin', { left: format.duration(seconds) })}</Meta>
+      <Meta align="center">{hindrance || t('payWithin', { minutes })}</Meta>
       <Button
         kind="filled"
         icon="lock"

@@ -19,17 +19,16 @@ import { PackingList } from './PackingList';
 import { Prescription } from './Prescription';
 
 /** How a closed order ended. */
-const Outcome = ({ order: { status, events, refunds }, now }) => {
+const Outcome = ({ order: { status, events }, now }) => {
   const { t } = useTranslation('pharmacy');
   const format = useFormat();
   const event = events.at(-1);
-  const [refund] = refunds;
   return (
     <Stack padding="medium">
       <Callout
         {...ORDER_LOOKS[status]}
         title={dotted(t(`orders:statuses.${status}`), format.moment(event.at, now))}
-        text={refund && dotted(whyEnded(event, t), t(`wallet:refund.statuses.${refund.status}`))}
+        text={isUnfulfilled(event) && whyEnded(event, t)}
       />
     </Stack>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { lineListedPaise, lineTotalPaise } from '../../../rules/pricing';
 import { formatRupees } from '../../localization/formatRupees';
@@ -7,6 +8,7 @@ import { dotted } from '../../utilities/dotted';
 import { Amounts } from '../../widgets/Facts';
 import { Inline, Stack } from '../../widgets/Layout';
 import { MedicineName } from '../../widgets/MedicineName';
+import { RefundStatus } from '../../widgets/RefundProgress';
 import { StatusTag } from '../../widgets/StatusTag';
 import { TableHead, TableRow } from '../../widgets/Table';
 import { Meta, Text } from '../../widgets/Text';
@@ -26,6 +28,7 @@ const Item = ({ item }) => {
 export const PackingList = ({ order }) => {
   const { t } = useTranslation('pharmacy');
   const isTablet = useIsTablet();
+  const [refund] = order.refunds;
   const figures = (name, width, cell) => ({
     title: t(`columns.${name}`),
     width,
@@ -56,13 +59,18 @@ export const PackingList = ({ order }) => {
       {order.items.map((item, index) => (
         <TableRow key={index} columns={columns} row={item} index={index} />
       ))}
+      <Divider bold />
       <Inline gap="huge" padding="medium">
         <Stack grow>
           <Amounts lines={sums} />
         </Stack>
         <Stack align="flex-end" gap="tiny" grow={isTablet}>
           <Text variant="h1">{formatRupees(order.totalPaise)}</Text>
-          <StatusTag tone="success" icon="check" label={t('paidOnline')} />
+          {refund ? (
+            <RefundStatus status={refund.status} />
+          ) : (
+            <StatusTag tone="success" icon="check" label={t('paidOnline')} />
+          )}
         </Stack>
       </Inline>
     </>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { orderCode } from '../../../rules/orders';
-import { msUntil } from '../../../rules/time';
+import { indiaDate, msUntil } from '../../../rules/time';
 import { useFormat } from '../../localization/useFormat';
 import { Card } from '../../widgets/Card';
 import { Leaf } from '../../widgets/Leaf';
@@ -21,6 +21,7 @@ export const TransactionCard = ({ txn, now, onPress }) => {
   const { reason, amountPaise, orderNumber, doctorName, spendableAt, createdAt } = txn;
   const isCredit = amountPaise > 0;
   const isWaiting = reason === 'opd_cashback' && msUntil(spendableAt, now) > 0;
+  const timeOrDay = indiaDate(spendableAt) === indiaDate(now) ? format.time : format.dayMonth;
   const cause = orderNumber ? t('orders:title', { code: orderCode(orderNumber) }) : doctorName;
 
   return (
@@ -39,7 +40,7 @@ export const TransactionCard = ({ txn, now, onPress }) => {
       >
         <Meta color={isWaiting ? 'warn' : 'muted'}>
           {isWaiting
-            ? t('unlocks', { when: format.moment(spendableAt, now) })
+            ? t('unlocks', { when: timeOrDay(spendableAt) })
             : format.moment(createdAt, now)}
         </Meta>
       </Row>

@@ -1,5 +1,6 @@
 import { refuse } from '../Refusal.js';
 import { plain } from './cells/text.js';
+import { fieldOf } from './fieldOf.js';
 
 const MOST_TITLE_ROWS = 50;
 
@@ -17,7 +18,8 @@ const withNames = (columns, renamings) => {
   }
   const taken = renamings.map(([theirs]) => headingKey(theirs));
 
-  return columns.map(column => {
+  return columns.map(each => {
+    const column = { ...each, field: fieldOf(each) };
     const theirs = theirsFor.get(plain(column.heading));
     if (theirs) return { ...column, heading: theirs, needed: true, names: [headingKey(theirs)] };
 

@@ -1,5 +1,6 @@
 import { lockStoredRows, upsertRows } from '../../queries/imports.js';
 import { causeOfRefusal } from '../Refusal.js';
+import { fieldOf } from './fieldOf.js';
 
 /**
  * Lays rows over those of `table` that have their `key`, or over `defaults`, and writes the `fields`
@@ -26,7 +27,7 @@ export const mergeRows = async (tx, { table, key, fields, defaults, complete }, 
 
 /** A kind whose columns are those of one table. `afterWrite(tx, rows)` gets what was written. */
 export const tableKind = ({ name, columns, afterWrite, ...target }) => {
-  const fields = columns.map(({ heading, field = heading }) => field);
+  const fields = columns.map(fieldOf);
   return {
     name,
     columns,

@@ -17,7 +17,7 @@ const assertUndamaged = text => {
 };
 
 /** Fills one field of `row`, and gives the fault if it cannot. */
-const readCell = (row, { heading, field = heading, optional, blank = NOTHING, read }, text) => {
+const readCell = (row, { heading, field, optional, blank = NOTHING, read }, text) => {
   if (blank.test(text)) return optional ? undefined : `${heading} is missing`;
 
   const cause = causeOfRefusal(() => {

@@ -5,6 +5,7 @@ import { loadFolder } from '../../loadFolder.js';
 import { markSavepoint, refreshStatistics } from '../../queries/imports.js';
 import { refuse } from '../Refusal.js';
 import { createTally } from './createTally.js';
+import { fieldOf } from './fieldOf.js';
 import { findHeader } from './findHeader.js';
 import { readRows } from './readRows.js';
 import { readSheet } from './readSheet.js';
@@ -35,7 +36,7 @@ const findKind = async name => {
 const watchKeys = ({ key, columns }) => {
   const firstLines = new Map();
   const headings = columns
-    .filter(({ heading, field = heading }) => key.includes(field))
+    .filter(column => key.includes(fieldOf(column)))
     .map(({ heading }) => heading);
 
   return row => {

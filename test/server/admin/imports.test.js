@@ -256,7 +256,7 @@ test('a dry run saves nothing, and exits as the real run would', async () => {
   assert.deepEqual([all.exitCode, some.exitCode, none.exitCode], [0, 2, 1]);
   assert.match(
     some.printed,
-    /^Line 3: name is missing\n[^]*\n1 loaded \(0 new, 1 changed\), 1 refused\.$/
+    /^Line 3: preparation is missing\n[^]*\n1 loaded \(0 new, 1 changed\), 1 refused\.$/
   );
   assert.equal((await stored('medicines', 'M1')).name, 'Telmora 40');
 });

@@ -4,6 +4,7 @@ import { refuse } from '../../Refusal.js';
 import { rupees, whole } from '../cells/numbers.js';
 import { knownPartnerOf } from '../cells/references.js';
 import { flagColumn, spelledOneWay, text } from '../cells/text.js';
+import { fieldOf } from '../fieldOf.js';
 import { mergeRows } from '../mergeRows.js';
 import { heldByAnotherRole, PERSON_COLUMNS, signOutInactive } from '../people.js';
 
@@ -47,7 +48,7 @@ const ACCOUNTS = { table: 'users', key: ['phone'], fields: ['phone', 'name', 'ro
 const PROFILES = {
   table: 'doctors',
   key: ['userId'],
-  fields: ['userId', 'name', ...PROFILE_COLUMNS.map(({ heading, field = heading }) => field)],
+  fields: ['userId', 'name', ...PROFILE_COLUMNS.map(fieldOf)],
   defaults: { feePaise: 0, teleFeePaise: 0 },
 };
 

@@ -10,8 +10,8 @@ const STYLE = `
   svg { width: 40px; padding: 20px; border-radius: 30px 4px; background: #e0ecfb; fill: none;
     stroke: #1f5a96; stroke-width: 2.2; stroke-linecap: round; stroke-linejoin: round }
   .paid { background: #e3f4e9; stroke: #17703f }
-  h1 { margin: 16px 0 8px; font: 600 26px/34px Bitter, Georgia, serif }
-  p { margin: 0 0 16px; color: #535e6c }
+  h1 { margin: 16px 0 8px; font-size: 24px; line-height: 32px }
+  p { margin: 0 0 16px; color: #535e6c; text-wrap: balance }
   a { display: block; margin: 24px 0 12px; padding: 14px; border-radius: 8px; background: #c8450f;
     color: #fff; font-weight: 600; text-decoration: none }`;
 

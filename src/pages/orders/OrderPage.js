@@ -51,7 +51,11 @@ export const OrderPage = ({ route }) => {
               <OrderProgress order={order} />
               <RefundProgress refunds={refunds} />
               {refillAt && (
-                <Callout icon="monthly" text={t('refill', { date: format.dayMonth(refillAt) })} />
+                <Callout
+                  icon="monthly"
+                  title={t('refill.title', { date: format.dayMonth(refillAt) })}
+                  text={t('refill.text')}
+                />
               )}
               <PharmacyFacts order={order} />
               <OrderBill order={order} />

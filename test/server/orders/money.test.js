@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import { isUnfulfilled } from '../../../rules/orders.js';
 import { sumOf } from '../../../rules/pricing.js';
-import { HOUR, MINUTE, SECOND } from '../../../rules/time.js';
+import { DAY, MINUTE, SECOND } from '../../../rules/time.js';
 import { jobs } from '../../../server/jobs/payments.js';
 import { makePatient } from '../../support/make.js';
 import { makeCashback } from '../../support/makeCashback.js';
@@ -20,8 +20,10 @@ const sweepAfter = async ms => {
   world.clock.advance(ms);
   for (const job of jobs) await job.run(world);
 };
-const ask = (caller, { id }, status) =>
-  caller.send('POST', `/orders/${id}/status`, { status, reason: 'Made up' });
+const ask = async (caller, { id }, status) => {
+  const reply = await caller.send('POST', `/orders/${id}/status`, { status, reason: 'Made up' });
+  assert.ok([200, 404, 409].includes(reply.status), reply.body.code);
+};
 const ifPaid = (order, tell) => {
   const link = processor.linkAt(order.payUrl);
   return link.payments && tell(link);
@@ -49,6 +51,11 @@ const stories = fc.array(
   { minLength: 2, maxLength: 7 }
 );
 
+/** One story for each ending, since the winners of the random races vary. */
+const examples = ['lapse', 'lapse pay', 'pay', 'pay accept', 'pay cancel', 'pay reject'].map(
+  story => [story.split(' ').map(name => [name]), 5000]
+);
+
 test('whatever happens in whatever order, captured money is kept for a live order or refunded', async () => {
   const endings = new Set();
 
@@ -63,7 +70,7 @@ test('whatever happens in whatever order, captured money is kept for a live orde
     for (const moment of story)
       await Promise.all(moment.map(name => HAPPENINGS[name](order, patient)));
     processor.recover();
-    await sweepAfter(3 * HOUR);
+    await sweepAfter(4 * DAY);
 
     const end = await stored(patient, order);
     const captured = processor.linkAt(order.payUrl).amount_paid;
@@ -83,7 +90,8 @@ test('whatever happens in whatever order, captured money is kept for a live orde
 
   await fc.assert(fc.asyncProperty(stories, fc.constantFrom(0, 5000), balancesOut), {
     seed: 2027,
-    numRuns: 60,
+    numRuns: 80,
+    examples,
   });
   assert.deepEqual([...endings].sort(), [
     'accepted',

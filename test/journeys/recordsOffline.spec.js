@@ -1,0 +1,177 @@
+import { sql } from '../../server/database/sql.js';
+import { deleteSessionsOf } from '../../server/queries/sessions.js';
+import { makePatient, makeSlot } from '../support/make.js';
+import { makeHospital } from '../support/makeAppointments.js';
+import { makeManyRecords, makeRecord } from '../support/makeRecords.js';
+import { sidewaysJpeg } from '../support/pictures.js';
+import { expect, test } from './support/journey.js';
+import { storedOnPhone, uploadPaper } from './support/papers.js';
+
+const titlesOf = async patient =>
+  (await patient.get('/records')).items.map(({ title }) => title).sort();
+
+const restartInRecords = async person => {
+  await person.restart();
+  await person.openTab('Records');
+};
+
+test('acceptance check 11: in airplane mode, cached records show and booking says "You’re offline"', async ({
+  open,
+  world,
+}) => {
+  const { patient, doctor } = await makeHospital(world);
+  await makeSlot(world, doctor);
+  await makeRecord(world, patient, { title: 'Left knee', bytes: await sidewaysJpeg() });
+  const meera = await open(patient);
+  await meera.openTab('Records');
+  await meera.tap(/^Left knee/);
+  await meera.sees('Works offline');
+
+  await meera.setOffline(true);
+  await restartInRecords(meera);
+  await meera.tap('Left knee Prescription · Meera · 7 Jan');
+  await expect(meera.page.getByLabel('Left knee').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    48
+  );
+
+  const stored = (await storedOnPhone(meera, 'storage')).flatMap(value => [
+    value,
+    Buffer.from(value, 'hex'),
+  ]);
+  expect(stored.length).toBeGreaterThan(0);
+  expect(stored.join()).not.toMatch(/Left knee|Meera/);
+
+  await meera.tap('Back');
+  await meera.openTab('Home');
+  await meera.tap(/^Doctors/);
+  await expect(meera.page.getByRole('alert').getByText("You're offline")).toBeVisible();
+  await meera.sees('This needs a connection');
+});
+
+test('an upload outlasts a restart and a lost reply, and makes one record', async ({
+  open,
+  world,
+}) => {
+  const patient = await makePatient(world);
+  await makeRecord(world, patient, { title: 'Tablets' });
+  const meera = await open(patient);
+  await meera.openTab('Records');
+  await meera.page.route('**/api/records', route => route.fulfill({ status: 502 }));
+  await uploadPaper(meera, 'Mistake.pdf');
+  await meera.sees('Upload failed');
+  await meera.tap('Remove Mistake');
+
+  await meera.page.unrouteAll();
+  const loseReply = ({ method, socket }, reply) => {
+    if (method === 'POST') reply.end = () => socket.destroy();
+  };
+  world.server.server.on('request', loseReply);
+  await uploadPaper(meera, 'ECG.pdf');
+  await meera.sees('Kushal is not answering right now.');
+  await restartInRecords(meera);
+  await meera.sees('Upload failed');
+  expect(await titlesOf(patient)).toEqual(['ECG', 'Tablets']);
+
+  world.server.server.off('request', loseReply);
+  await meera.tap('Retry');
+  await expect.poll(() => storedOnPhone(meera, 'files')).toEqual([]);
+  await meera.doesNotSee('Upload failed');
+  expect(await titlesOf(patient)).toEqual(['ECG', 'Tablets']);
+});
+
+test('after a 401, the next person sees and sends nothing of the last, whose upload waits for them', async ({
+  open,
+  world,
+}) => {
+  const [meera, arun] = [await makePatient(world), await makePatient(world, { name: 'Arun Rao' })];
+  await makeRecord(world, meera, { title: 'Her biopsy' });
+  await makeRecord(world, arun, { title: 'His tablets' });
+  const phone = await open(meera);
+  await phone.openTab('Records');
+  await phone.tap(/^Her biopsy/);
+  await phone.sees('Works offline');
+  await phone.tap('Back');
+  await phone.page.route('**/api/records', route => route.abort());
+  await uploadPaper(phone, 'Her scan.pdf');
+  await phone.sees('Upload failed');
+
+  await makeRecord(world, meera, { title: 'Her late report' });
+  let answerLate;
+  const holdAnswer = async route => {
+    const response = await route.fetch();
+    answerLate = () => route.fulfill({ response });
+  };
+  await phone.page.route('**/api/records/changes*', holdAnswer, { times: 1 });
+  await phone.returnToApp();
+  await expect.poll(() => answerLate).toBeDefined();
+  await deleteSessionsOf(world.database, meera.id);
+  await phone.returnToApp();
+
+  await phone.signIn(arun.phone);
+  await phone.openTab('Records');
+  await phone.sees('His tablets');
+  await answerLate();
+  await phone.page.unrouteAll();
+  await phone.returnToApp();
+  await phone.setOffline(true);
+  await phone.doesNotSee(/Her |Meera|to send/);
+  await restartInRecords(phone);
+  await phone.sees('His tablets');
+  await phone.doesNotSee(/Her |Meera|to send/);
+  expect(await storedOnPhone(phone, 'files')).toHaveLength(1);
+
+  await phone.setOffline(false);
+  await phone.openTab('Settings');
+  await phone.tap('Sign out');
+  await phone.tap('Sign out');
+  expect([await titlesOf(arun), await titlesOf(meera)]).toEqual([
+    ['His tablets'],
+    ['Her biopsy', 'Her late report'],
+  ]);
+  await phone.signIn(meera.phone);
+  await expect.poll(() => titlesOf(meera)).toContain('Her scan');
+});
+
+test('5,000 records, 5,000 metrics and the queue survive a restart where no value over 2 MB can be read', async ({
+  open,
+  world,
+}) => {
+  const patient = await makePatient(world);
+  await makeManyRecords(world, patient, 5000);
+  await world.database.run(sql`
+    insert into metrics (owner_id, member_id, kind, inputs, value, created_at)
+    select ${patient.id}, ${patient.memberId}, 'bmi', '{"weightKg": 70, "heightCm": 175}', 22.9, ${world.clock.now()}
+    from generate_series(1, 5000)`);
+  const meera = await open(patient);
+  await meera.page.addInitScript(() => {
+    const { get } = Object.getOwnPropertyDescriptor(IDBRequest.prototype, 'result');
+    Object.defineProperty(IDBRequest.prototype, 'result', {
+      get() {
+        if (get.call(this)?.length > 2_000_000) throw new Error('Row too big.');
+        return get.call(this);
+      },
+    });
+  });
+  await meera.tap(/^Calculators/);
+  await meera.sees('See past entries');
+  await meera.tap('Back');
+  await meera.openTab('Records');
+  await meera.sees('Sugar reading 1');
+  await meera.setOffline(true);
+  await uploadPaper(meera, 'ECG.pdf');
+  await meera.sees('Will upload when online');
+
+  await meera.restart();
+  await meera.tap(/^Calculators/);
+  await meera.sees('See past entries');
+  await meera.tap('Back');
+  await meera.openTab('Records');
+  await meera.sees('Will upload when online');
+  expect(await meera.text(/^Sugar reading/).count()).toBeLessThan(100);
+  await meera.type('Search by title', '5000 sugar');
+  await meera.sees('Sugar reading 5000');
+
+  await meera.setOffline(false);
+  await expect.poll(() => titlesOf(patient)).toContain('ECG');
+});

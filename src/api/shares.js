@@ -3,7 +3,7 @@ import { api, pagesOf, sending } from './api';
 const invalidatesTags = ['Shares', 'Records'];
 
 export const {
-  useOwnDoctorsQuery,
+  useFamilyDoctorsQuery,
   useRevokeShareMutation,
   useShareRecordMutation,
   useSharesInfiniteQuery,
@@ -14,7 +14,7 @@ export const {
       providesTags: ['Shares'],
       keepUnusedDataFor: 0,
     }),
-    ownDoctors: build.query({
+    familyDoctors: build.query({
       query: () => '/me/doctors',
       transformResponse: ({ items }) => items,
     }),

@@ -7,8 +7,8 @@ import { sidewaysJpeg } from '../support/pictures.js';
 import { expect, test } from './support/journey.js';
 import { storedOnPhone, uploadPaper } from './support/papers.js';
 
-const titlesOf = async patient =>
-  (await patient.get('/records')).items.map(({ title }) => title).sort();
+const titlesOf = ({ database }, { id }) =>
+  database.value(sql`select array_agg(title order by title) from records where owner_id = ${id}`);
 
 const restartInRecords = async person => {
   await person.restart();
@@ -71,13 +71,13 @@ test('an upload outlasts a restart and a lost reply, and makes one record', asyn
   await meera.sees('Kushal is not answering right now.');
   await restartInRecords(meera);
   await meera.sees('Upload failed');
-  expect(await titlesOf(patient)).toEqual(['ECG', 'Tablets']);
+  expect(await titlesOf(world, patient)).toEqual(['ECG', 'Tablets']);
 
   world.server.server.off('request', loseReply);
   await meera.tap('Retry');
   await expect.poll(() => storedOnPhone(meera, 'files')).toEqual([]);
   await meera.doesNotSee('Upload failed');
-  expect(await titlesOf(patient)).toEqual(['ECG', 'Tablets']);
+  expect(await titlesOf(world, patient)).toEqual(['ECG', 'Tablets']);
 });
 
 test('after a 401, the next person sees and sends nothing of the last, whose upload waits for them', async ({
@@ -125,12 +125,12 @@ test('after a 401, the next person sees and sends nothing of the last, whose upl
   await phone.openTab('Settings');
   await phone.tap('Sign out');
   await phone.tap('Sign out');
-  expect([await titlesOf(arun), await titlesOf(meera)]).toEqual([
+  expect([await titlesOf(world, arun), await titlesOf(world, meera)]).toEqual([
     ['His tablets'],
     ['Her biopsy', 'Her late report'],
   ]);
   await phone.signIn(meera.phone);
-  await expect.poll(() => titlesOf(meera)).toContain('Her scan');
+  await expect.poll(() => titlesOf(world, meera)).toContain('Her scan');
 });
 
 test('5,000 records, 5,000 metrics and the queue survive a restart where no value over 2 MB can be read', async ({
@@ -173,5 +173,5 @@ test('5,000 records, 5,000 metrics and the queue survive a restart where no valu
   await meera.sees('Sugar reading 5000');
 
   await meera.setOffline(false);
-  await expect.poll(() => titlesOf(patient)).toContain('ECG');
+  await expect.poll(() => titlesOf(world, patient)).toContain('ECG');
 });

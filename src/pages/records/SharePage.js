@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDoctorsInfiniteQuery } from '../../api/doctors';
-import { useOwnDoctorsQuery } from '../../api/shares';
+import { useFamilyDoctorsQuery } from '../../api/shares';
 import { useAppLock } from '../../hooks/useAppLock';
 import { useRecord } from '../../hooks/useRecords';
 import { useSettled } from '../../hooks/useSettled';
@@ -28,7 +28,7 @@ export const SharePage = ({ navigation, route }) => {
   const [chosen, setChosen] = useState(null);
   const q = useSettled(search.trim());
   const doctors = useDoctorsInfiniteQuery({ q });
-  const { data: own = [] } = useOwnDoctorsQuery();
+  const { data: own = [] } = useFamilyDoctorsQuery();
 
   const rowOf = doctor => (
     <Row

@@ -23,18 +23,18 @@ export const readRevisions = async db => {
   return Object.fromEntries(rows.map(({ subject, sum }) => [subject, sum]));
 };
 
-/** Hands over a whole catalogue by name, a few rows at a time so that it is never all in memory. */
-export const scanCatalogue = async (tx, { table, details }, takeRows) => {
+/** Starts a transaction's reading of a whole catalogue by name, and gives how many rows there are. */
+export const openCatalogue = async (tx, { table, details }) => {
+  await tx.run(sql`set transaction isolation level repeatable read`);
   await tx.run(sql`
     declare catalogue no scroll cursor for
     select id, name, ${details} as details, row_number() over (order by id) - 1 as id_rank
     from ${identifier(table)} order by lower(name) collate "C", id`);
-  for (;;) {
-    const rows = await tx.all(sql`fetch 1000 from catalogue`);
-    if (rows.length === 0) return;
-    takeRows(rows);
-  }
+  return tx.value(sql`select count(*) from ${identifier(table)}`);
 };
+
+/** The next few rows, so that a catalogue is never all in memory. */
+export const readCatalogue = tx => tx.all(sql`fetch 500 from catalogue`);
 
 /** The ids of all that a partner lists or, given `available`, of what is in or out of stock. */
 export const listShelf = (db, { shelf }, partnerId, available) =>

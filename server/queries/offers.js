@@ -1,6 +1,9 @@
 /** Catalogue items with the `listings` that some partners have available, in the order of their ids. */
 import { sql } from '../database/sql.js';
 
+// The inner select hides how many ids there are, so PostgreSQL plans once and not for each page.
+const wanted = ids => sql`unnest((select ${ids}::uuid[])) with ordinality as wanted (id, position)`;
+
 const medicineWithListings = partnerIds => sql`
   m.id, m.name, m.strength, m.pack_size, m.salt, m.form, m.sale, m.mrp_paise, (
     select json_agg(json_build_array(s.partner_id, coalesce(s.mrp_paise, m.mrp_paise)))
@@ -10,7 +13,7 @@ const medicineWithListings = partnerIds => sql`
 export const listMedicinesAt = (db, ids, partnerIds) =>
   db.all(sql`
     select ${medicineWithListings(partnerIds)}
-    from unnest(${ids}::uuid[]) with ordinality as wanted (id, position) join medicines m using (id)
+    from ${wanted(ids)} join medicines m using (id)
     order by position`);
 
 /** The other medicines of this one's salt, strength and form. */
@@ -29,5 +32,5 @@ export const listLabTestsAt = (db, ids, partnerIds) =>
       ))
       from lab_prices l where l.test_id = t.id and l.available and l.partner_id = any(${partnerIds})
     ) as listings
-    from unnest(${ids}::uuid[]) with ordinality as wanted (id, position) join lab_tests t using (id)
+    from ${wanted(ids)} join lab_tests t using (id)
     order by position`);

@@ -1,4 +1,4 @@
-import { id, input, nullable, output, string } from '../http/schemas.js';
+import { id, input, nullable, string } from '../http/schemas.js';
 import { loadLabTests } from '../operations/catalogue/offers.js';
 import { searchCity } from '../operations/search/searchCity.js';
 import { LAB_TESTS } from '../queries/catalogues.js';
@@ -11,9 +11,7 @@ export const routes = [
     summary: 'Search tests and scans, with prices in the caller’s city',
     roles: ['patient'],
     query: input({}, searching),
-    response: resultsOf(
-      output({ id, name: string, kind: string, preparation: nullable(string), offers })
-    ),
+    response: resultsOf({ id, name: string, kind: string, preparation: nullable(string), offers }),
     handle: (context, { caller, query }) =>
       searchCity(context, caller, query, { catalogue: LAB_TESTS, load: loadLabTests }),
   },

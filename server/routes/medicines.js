@@ -34,7 +34,7 @@ export const routes = [
     summary: 'Search by brand, salt or strength, with prices in the caller’s city',
     roles: ['patient'],
     query: input({}, searching),
-    response: resultsOf(output(medicine)),
+    response: resultsOf(medicine),
     handle: (context, { caller, query }) =>
       searchCity(context, caller, query, { catalogue: MEDICINES, load: loadMedicines }),
   },

@@ -36,5 +36,9 @@ export const describeMedicine = async (context, caller, id, position) => {
     loadEquivalents(context.database, id, sellers),
   ]);
   const alternatives = cheaperPerUnit(found(medicine), equivalents).slice(0, MOST_ALTERNATIVES);
-  return { ...medicine, ...around, alternatives };
+  // In the order that checkout would choose: the cheapest, then the nearest.
+  const offers = around.pharmacies
+    .flatMap(pharmacy => medicine.offers.filter(({ partnerId }) => partnerId === pharmacy.id))
+    .sort((a, b) => a.pricePaise - b.pricePaise);
+  return { ...medicine, ...around, offers, alternatives };
 };

@@ -15,11 +15,11 @@ export const searchStock = async (context, { partnerId }, { available, ...query 
   const listed = await shelf(partnerId, available);
   const isOpenEnded = available === undefined && query.q?.trim();
 
-  const { ids, ...page } = findPage(index, query, {
+  const { ids, next } = findPage(index, query, {
     stocked: listed,
     within: isOpenEnded ? null : listed,
   });
-  return { ...page, items: await listStock(context.database, partnerId, ids) };
+  return { next, items: await listStock(context.database, partnerId, ids) };
 };
 
 export const changeStock = async ({ database }, { partnerId }, medicineId, changes) => {

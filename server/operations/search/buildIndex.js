@@ -1,9 +1,8 @@
 import { closedUp, wordsOf } from '../../../rules/words.js';
-import { scanCatalogue } from '../../queries/catalogues.js';
-import { firstWhere } from './firstWhere.js';
+import { openCatalogue, readCatalogue } from '../../queries/catalogues.js';
+import { createIdTable } from './idTable.js';
 import { inverted, linkTo, packLists, placeOf, targetOf } from './links.js';
 
-const ID_LENGTH = 36;
 const PLACES = { startOfName: 0, name: 1, details: 2 };
 
 /** Each word that finds an item, with the best place that it stands in. */
@@ -19,15 +18,29 @@ const placedWords = ({ name, details }) => {
   return places;
 };
 
-const idLookups = (ids, idRanks) => {
-  const byId = new Uint32Array(idRanks.length);
-  idRanks.forEach((rank, item) => (byId[rank] = item));
-  const idOf = item => ids.slice(item * ID_LENGTH, (item + 1) * ID_LENGTH);
-  const itemOf = id => {
-    const item = byId[firstWhere(0, byId.length, rank => idOf(byId[rank]) >= id)];
-    return idOf(item) === id ? item : undefined;
-  };
-  return { idOf, itemOf };
+/** Each item's id and words. A word's number here is its place in `arrivals`. */
+const readItems = async (tx, catalogue) => {
+  const size = await openCatalogue(tx, catalogue);
+  const ids = createIdTable(size);
+  const [counts, nameLengths] = [new Uint16Array(size), new Uint8ClampedArray(size)];
+  const arrivals = new Map();
+  const arrivalOf = word => arrivals.get(word) ?? arrivals.set(word, arrivals.size).size - 1;
+  const linkParts = [];
+
+  for (let item = 0; item < size;) {
+    const links = [];
+    for (const row of await readCatalogue(tx)) {
+      placedWords(row).forEach((place, word) => {
+        links.push(linkTo(arrivalOf(word), place));
+        counts[item] += 1;
+        if (place !== PLACES.details) nameLengths[item] += 1;
+      });
+      ids.set(item, row);
+      item += 1;
+    }
+    linkParts.push(new Uint32Array(links));
+  }
+  return { size, ids, nameLengths, arrivals, counts, linkParts };
 };
 
 /**
@@ -35,25 +48,9 @@ const idLookups = (ids, idRanks) => {
  * and words alphabetically. Names and prices are not kept: they are read afresh for each page.
  */
 export const buildIndex = async (database, catalogue) => {
-  const arrivals = new Map();
-  const arrivalOf = word => arrivals.get(word) ?? arrivals.set(word, arrivals.size).size - 1;
-  const [idParts, linkParts, counts, nameLengths, idRanks] = [[], [], [], [], []];
-
-  await database.transaction(tx =>
-    scanCatalogue(tx, catalogue, rows => {
-      const links = [];
-      for (const row of rows) {
-        const places = placedWords(row);
-        places.forEach((place, word) => links.push(linkTo(arrivalOf(word), place)));
-        counts.push(places.size);
-        nameLengths.push([...places.values()].filter(place => place < PLACES.details).length);
-        idRanks.push(row.idRank);
-      }
-      linkParts.push(new Uint32Array(links));
-      idParts.push(rows.map(({ id }) => id).join(''));
-    })
+  const { size, ids, nameLengths, arrivals, counts, linkParts } = await database.transaction(tx =>
+    readItems(tx, catalogue)
   );
-
   const words = [...arrivals.keys()].sort();
   const numbers = new Uint32Array(words.length);
   words.forEach((word, number) => (numbers[arrivals.get(word)] = number));
@@ -62,13 +59,13 @@ export const buildIndex = async (database, catalogue) => {
   );
 
   return {
-    size: counts.length,
+    size,
+    ids,
     words,
     wordsByItem,
     itemsByWord: inverted(wordsByItem, words.length),
-    nameLengths: new Uint8ClampedArray(nameLengths),
+    nameLengths,
     // Working space for one search at a time.
-    scratch: { items: new Uint32Array(counts.length), costs: new Uint32Array(counts.length) },
-    ...idLookups(idParts.join(''), idRanks),
+    scratch: { items: new Uint32Array(size), costs: new Uint32Array(size) },
   };
 };

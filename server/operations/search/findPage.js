@@ -18,7 +18,7 @@ const rankOf = (cost, isStocked, nameLength) => {
 const keyAfter = (index, after) => {
   if (!after) return -1;
   const [rank, id] = decodeCursor(after, 2);
-  const item = typeof id === 'string' ? index.itemOf(id) : undefined;
+  const item = typeof id === 'string' ? index.ids.itemOf(id) : undefined;
   if (Number.isInteger(rank) && item !== undefined) return rank * index.size + item;
   throw new Problem('bad_input', { cause: 'after belongs to another list' });
 };
@@ -35,18 +35,19 @@ const keepIfAmongLeast = (keys, key, count) => {
 
 /**
  * One page of the ids that match `q`, with the `stocked` set first and nothing outside `within`.
- * Every match is ranked, however many there are. A blank `q` lists everything by name.
+ * Every match is ranked, however many there are. A blank `q` lists everything by name. The first
+ * `exactCount` ids match as typed; the rest are guesses.
  */
 export const findPage = (index, { q = '', after, limit }, { stocked, within }) => {
-  const { size, words, nameLengths, idOf } = index;
+  const { size, words, nameLengths, ids } = index;
   const isBlank = q.trim() === '';
   const lastKey = keyAfter(index, after);
   const keys = [];
-  let leastCost = Infinity;
+  let matchCount = 0;
 
   const consider = (item, cost) => {
     if (within && !hasItem(within, item)) return;
-    if (cost < leastCost) leastCost = cost;
+    matchCount += 1;
     const key = rankOf(cost, hasItem(stocked, item), isBlank ? 0 : nameLengths[item]) * size + item;
     if (key > lastKey) keepIfAmongLeast(keys, key, limit + 1);
   };
@@ -54,13 +55,10 @@ export const findPage = (index, { q = '', after, limit }, { stocked, within }) =
   if (isBlank) for (let item = 0; item < size; item += 1) consider(item, 0);
   else matchItems(index, likelyReadings(words, q), consider);
 
-  const isApproximate = leastCost >= COSTS.typo;
-  if (leastCost === Infinity) matchItems(index, looseReadings(words, q), consider);
+  const firstGuess = matchCount > 0 ? rankOf(COSTS.typo, true, 0) * size : 0;
+  if (matchCount === 0) matchItems(index, looseReadings(words, q), consider);
 
-  const { items, next } = pageOf(keys, limit, key => [Math.floor(key / size), idOf(key % size)]);
-  return {
-    ids: items.map(key => idOf(key % size)),
-    next,
-    isApproximate: isApproximate && items.length > 0,
-  };
+  const idOf = key => ids.idOf(key % size);
+  const { items, next } = pageOf(keys, limit, key => [Math.floor(key / size), idOf(key)]);
+  return { ids: items.map(idOf), next, exactCount: items.filter(key => key < firstGuess).length };
 };

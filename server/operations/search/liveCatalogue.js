@@ -47,7 +47,7 @@ export const liveCatalogue = async ({ database, clock }, catalogue) => {
 
   const loadShelf = async (partnerId, available) => {
     const ids = await listShelf(database, catalogue, partnerId, available);
-    return new Uint32Array(ids.map(index.itemOf).filter(item => item !== undefined));
+    return new Uint32Array(ids.map(index.ids.itemOf).filter(item => item !== undefined));
   };
 
   const loadMarket = async place => {

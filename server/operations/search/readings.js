@@ -9,9 +9,12 @@ const isUnit = (typed, at) => UNITS.has(typed[at]) && isNumber(typed[at - 1]);
 /** "Co-trimoxazole" as two words and as one. */
 const spellingsOf = text => [...new Set([text, closedUp(text)])].map(wordsOf);
 
-/** A number before its unit is finished: 40 mg never finds 400 mg. */
-const termsOf = (words, typed, termOf) =>
-  typed.map((word, at) => (isUnit(typed, at + 1) ? exactTerm : termOf)(words, word));
+/** One term for each different word. A number before its unit is finished: 40 mg never finds 400 mg. */
+const termsOf = (words, typed, termOf, { withUnits = true } = {}) => {
+  const strengths = typed.filter((_, at) => isUnit(typed, at + 1));
+  const needed = new Set(typed.filter((_, at) => withUnits || !isUnit(typed, at)));
+  return [...needed].map(word => (strengths.includes(word) ? exactTerm : termOf)(words, word));
+};
 
 /** Every way to take one space out of the query, or to put one in after a whole word. */
 const respaced = (words, typed) =>
@@ -30,8 +33,6 @@ export const likelyReadings = (words, text) =>
 
 /** For when those find nothing: any word or space may be a slip, and a name may lack its unit. */
 export const looseReadings = (words, text) => [
-  ...spellingsOf(text).map(typed =>
-    termsOf(words, typed, forgivingTerm).filter((_, at) => !isUnit(typed, at))
-  ),
+  ...spellingsOf(text).map(typed => termsOf(words, typed, forgivingTerm, { withUnits: false })),
   ...respaced(words, wordsOf(text)).map(typed => termsOf(words, typed, typedTerm)),
 ];

@@ -5,7 +5,8 @@ import { liveCatalogue } from './liveCatalogue.js';
 export const searchCity = async (context, { cityId }, query, { catalogue, load }) => {
   const { index, market } = await liveCatalogue(context, catalogue);
   const { sellers, stocked } = await market(cityId);
-  const { ids, ...page } = findPage(index, query, { stocked });
+  const { ids, next, exactCount } = findPage(index, query, { stocked });
   const items = ids.length > 0 ? await load(context.database, ids, sellers) : [];
-  return { ...page, items, partnerCount: sellers.size };
+  items.forEach((item, at) => (item.isApproximate = at >= exactCount));
+  return { items, next, partnerCount: sellers.size };
 };

@@ -6,8 +6,9 @@ import { spanOf, spansOneTypoFrom } from './spellings.js';
 
 export const COSTS = { unfinished: 1, place: 2, longerNumber: 2 ** 8, typo: 2 ** 14 };
 
-// Too many words are one letter away from anything shorter.
-const LEAST_LETTERS = { lost: 3, unfinished: 5 };
+// The fewest letters at which a word is corrected, by how the catalogue knows it. A short brand is
+// one letter from many others; a long salt is one letter only from its own other spellings.
+const LEAST_LETTERS = { unknown: 3, unfinished: 5, whole: 8 };
 
 export const isNumber = word => /^\d/.test(word);
 
@@ -26,19 +27,19 @@ export const typedTerm = (words, typed) => {
 /** Those, and the words one typo away. A number is never corrected: 40 mg is not 80 mg. */
 export const forgivingTerm = (words, typed) => {
   const term = typedTerm(words, typed);
-  if (isNumber(typed) || typed.length < LEAST_LETTERS.lost) return term;
+  if (isNumber(typed) || typed.length < LEAST_LETTERS.unknown) return term;
 
-  const mayBeUnfinished = term.length === 0 && typed.length > LEAST_LETTERS.lost;
+  const mayBeUnfinished = term.length === 0 && typed.length > LEAST_LETTERS.unknown;
   for (const span of spansOneTypoFrom(words, typed)) {
-    term.push(...wholeWord(span, COSTS.typo));
+    if (words[span.from].length >= LEAST_LETTERS.unknown) term.push(...wholeWord(span, COSTS.typo));
     if (mayBeUnfinished) term.push(longerWords(span, 2 * COSTS.typo));
   }
   return term;
 };
 
-/** Takes a word of the catalogue at its word, so that a medicine's look-alikes stay out of its results. */
+/** Takes a short word that the catalogue knows as meant, which keeps a brand's look-alikes out. */
 export const trustingTerm = (words, typed) => {
   const span = spanOf(words, typed);
-  const isTrusted = span && (span.isWhole || typed.length < LEAST_LETTERS.unfinished);
+  const isTrusted = span && typed.length < LEAST_LETTERS[span.isWhole ? 'whole' : 'unfinished'];
   return (isTrusted ? typedTerm : forgivingTerm)(words, typed);
 };

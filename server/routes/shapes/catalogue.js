@@ -22,5 +22,6 @@ export const offers = arrayOf(
   })
 );
 
-/** `isApproximate`: nothing matched as typed. `partnerCount`: how many sell in the caller's city. */
-export const resultsOf = item => listOf(item, { isApproximate: boolean, partnerCount: integer });
+/** `isApproximate`: the item does not match as typed. `partnerCount`: how many sell in the city. */
+export const resultsOf = fields =>
+  listOf(output({ ...fields, isApproximate: boolean }), { partnerCount: integer });

@@ -5,9 +5,11 @@ import { useOrderAgain } from '../../hooks/useOrderAgain';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { Card } from '../../widgets/Card';
+import { Inline } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
 import { Row } from '../../widgets/Row';
 import { StatusTag } from '../../widgets/StatusTag';
+import { Meta } from '../../widgets/Text';
 
 /** Past orders, due refills first. One tap leads to checkout. */
 export const BuyAgain = () => {
@@ -27,13 +29,18 @@ export const BuyAgain = () => {
             aria-label={dotted(t('label', { names }), order.refillDue && t('due'))}
             leading={<Leaf size={40} icon={order.refillDue ? 'monthly' : 'history'} />}
             title={names}
-            subtitle={dotted(
-              order.patient && format.firstName(order.patient),
-              format.dayMonth(order.createdAt)
-            )}
-            trailing={order.refillDue && <StatusTag tone="warn" label={t('due')} />}
             onPress={() => orderAgain(order)}
-          />
+          >
+            <Inline wrap>
+              <Meta>
+                {dotted(
+                  order.member && format.firstName(order.member),
+                  format.dayMonth(order.createdAt)
+                )}
+              </Meta>
+              {order.refillDue && <StatusTag tone="warn" label={t('due')} />}
+            </Inline>
+          </Row>
         );
       })}
     </Card>

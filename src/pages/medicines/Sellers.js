@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatRupees } from '../../localization/formatRupees';
-import { dotted } from '../../utilities/dotted';
+import { Icon } from '../../widgets/Icon';
 import { Inline, Stack } from '../../widgets/Layout';
-import { Note } from '../../widgets/Note';
 import { Meta } from '../../widgets/Text';
 
 const MOST_PRICES = 4;
@@ -30,15 +29,13 @@ export const Sellers = ({ offers }) => {
       .map(({ partnerName }) => partnerName)
       .join(', ');
     const more = group.length - MOST_NAMES;
-    const at = t(more > 0 ? 'search.atMore' : 'search.at', { names, more });
     const differs = groups.length > 1;
     return (
       <Inline key={partnerId} align="flex-start">
+        <Icon name="pharmacy" size={18} color="muted" />
         <Stack grow>
-          <Note
-            icon="pharmacy"
-            text={dotted(at, differs && !discountPct && t('common:price.offerUnavailable'))}
-          />
+          <Meta>{more > 0 ? t('search.andMore', { names, more }) : names}</Meta>
+          <Meta color="warn">{differs && !discountPct && t('common:price.offerUnavailable')}</Meta>
         </Stack>
         <Meta bold color="ink">
           {differs && formatRupees(pricePaise)}

@@ -4,14 +4,15 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatRupees } from '../../localization/formatRupees';
 import { Button } from '../../widgets/Button';
 
-export const MrpButton = ({ row, onPress }) => {
+/** The printed MRP, to change. `isNamed` says so where no column heading does. */
+export const MrpButton = ({ row, isNamed, onPress }) => {
   const { t } = useTranslation('medicines');
   const amount = formatRupees(row.mrpPaise);
   return (
     <Button
       kind="link"
       icon="edit"
-      label={amount}
+      label={isNamed ? `${t('common:price.mrp')} ${amount}` : amount}
       aria-label={t('stock.editMrp', { amount, name: row.name })}
       disabled={!useIsOnline()}
       onPress={() => onPress(row)}

@@ -22,7 +22,7 @@ export const StockList = ({ query, filter, empty, onPrice }) => {
     <Card
       foot={
         <Strip style={styles.strip}>
-          <MrpButton row={row} onPress={onPrice} />
+          <MrpButton isNamed row={row} onPress={onPrice} />
           <StockSwitch row={row} />
         </Strip>
       }

@@ -89,8 +89,18 @@ test('keeps look-alikes and other strengths out, and says when it has guessed', 
   assert.deepEqual(await names('telmira'), ['Telmira']);
   assert.deepEqual(await names('telmora 40 mg'), ['Telmora 40', 'Telmora 40 Plus']);
   assert.deepEqual(await names('telmora 80'), []);
-  assert.equal((await search('telmora 4')).isApproximate, false);
-  assert.equal((await search('telmoar')).isApproximate, true);
+  assert.equal((await search('telmora 4')).items[0].isApproximate, false);
+  assert.equal((await search('telmoar')).items[0].isApproximate, true);
+});
+
+test('a misspelling in the catalogue does not hide the right spelling', async () => {
+  await makeMedicine(world, { name: 'Cetrizine Tablets' });
+  await makeMedicine(world, { name: 'Cetirizine Syrup' });
+  const { items } = await search('cetrizine');
+  assert.deepEqual(
+    items.map(({ name, isApproximate }) => `${name} ${isApproximate}`),
+    ['Cetrizine Tablets false', 'Cetirizine Syrup true']
+  );
 });
 
 test('among thousands, stocked ones come first and paging reaches each once', async () => {

@@ -39,6 +39,17 @@ test('acceptance check 4: completing a ₹600 visit puts +₹200 in the wallet, 
     await kiran.sees('Completed');
   });
 
+  await test.step('a later change of fee or offer leaves the credit alone', async () => {
+    await kiran.tap('Close');
+    await kiran.openTab('Fees');
+    await kiran.tap(/^Cash back on visits/);
+    await kiran.tap(/^Dr Anjali Devrukh/);
+    await kiran.type('Fee for a visit in person', '150');
+    await kiran.tap('Save');
+    await kiran.sees('₹150');
+    await kiran.sees('New bookings earn none');
+  });
+
   await meera.openTab('Wallet');
   await expect(meera.text('+₹200')).toHaveCount(1);
   expect((await patient.get('/wallet')).items).toMatchObject([
@@ -55,11 +66,7 @@ test('a lab visit is priced, booked, confirmed, looked after, reported and follo
   const labDesk = await makeStaff(world, lab);
   await makeLabTest(world, { name: 'Thyroid profile' });
   await scheduleFor(labDesk, lab).setHours(hoursFrom(8, 9, { mode: 'lab', seats: 2 }));
-  const [ritu, meera, joseph] = await Promise.all([
-    open(labDesk, onTablet),
-    open(patient),
-    open(await makeConcierge(world, { cityId })),
-  ]);
+  const [ritu, meera] = await Promise.all([open(labDesk, onTablet), open(patient)]);
 
   await test.step('the lab lists the test', async () => {
     await ritu.openTab('Prices');
@@ -90,8 +97,14 @@ test('a lab visit is priced, booked, confirmed, looked after, reported and follo
     await expect(ritu.control('No-show')).toBeDisabled();
   });
 
-  await test.step('the concierge does the tasks and attaches the bill', async () => {
-    await joseph.returnToApp();
+  await test.step('a concierge takes the visit, does its tasks and attaches the bill', async () => {
+    const joseph = await open(await makeConcierge(world, { cityId }));
+    await joseph.openTab('Open queue');
+    await joseph.tap(/^Meera Nadkar/);
+    await joseph.tap('Take this visit');
+    await joseph.sees('The queue is empty');
+    await joseph.tap('Close');
+    await joseph.openTab('My tasks');
     await joseph.tap(/^Meera Nadkar/);
     await joseph.sees('₹660 at the desk');
     await joseph.doesNotSee('Thyroid');
@@ -144,7 +157,7 @@ test('a doctor sets hours, blocks a time and takes leave, and the patient in the
   await anjali.pickDate('Until', '12:00');
   await anjali.tap('Done');
   await anjali.tap('Save hours');
-  await anjali.tap(/^(Fri 8 Jan|Tomorrow), 3 free/);
+  await anjali.tap('Tomorrow, 3 free');
   await expect(anjali.control(/, Free$/)).toHaveText([/^9:00 am/, /^10:00 am/, /^11:00 am/]);
 
   await anjali.tap('9:00 am, Free');

@@ -49,7 +49,7 @@ for (const [size, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }))
     await kiran.openTab('Schedules');
     await kiran.shoot('schedule-doctors');
     await kiran.tap(/Anjali/);
-    await kiran.tap(/^Fri 8 Jan/);
+    await kiran.tap(/^Tomorrow/);
     await kiran.shoot('schedule-slots', withStates);
     await kiran.tap('10:30 am, Booked');
     await kiran.shoot('schedule-time');

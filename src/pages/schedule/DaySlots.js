@@ -8,7 +8,7 @@ import { EmptyState } from '../../widgets/EmptyState';
 import { Loaded } from '../../widgets/Loaded';
 import { AddSlotSheet } from './AddSlotSheet';
 import { CardAction } from './CardAction';
-import { DayTiles } from './DayTiles';
+import { ScheduleDays } from './ScheduleDays';
 import { TimeGrid } from './TimeGrid';
 import { TimeSheet } from './TimeSheet';
 
@@ -21,7 +21,7 @@ export const DaySlots = ({ schedule, times, date, now, onPick }) => {
   const emptiness = isAway ? 'leave' : 'calendar';
 
   const draw = items =>
-    items.length > 0 ? (
+    items.some(({ taken }) => !isAway || taken > 0) ? (
       <TimeGrid times={items} now={now} onPress={setTime} />
     ) : (
       <EmptyState
@@ -34,7 +34,7 @@ export const DaySlots = ({ schedule, times, date, now, onPick }) => {
 
   return (
     <>
-      <DayTiles schedule={schedule} value={date} now={now} onChange={onPick} />
+      <ScheduleDays schedule={schedule} date={date} now={now} onPick={onPick} />
       <Card
         title={format.day(date)}
         meta={times.currentData?.length > 0 && t('tapOne')}

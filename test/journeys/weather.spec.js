@@ -51,7 +51,7 @@ test.describe(() => {
     await expect(meera.text("You're offline")).toBeVisible({ timeout: 10_000 });
 
     await meera.tap('Retry');
-    await expect(meera.control(/27°C.*84 Satisfactory.*Fine outdoors/)).toBeVisible();
+    await expect(meera.control(/27°C.*84 Satisfactory.*The air is fine/)).toBeVisible();
 
     await meera.setOffline(true);
     await meera.sees("You're offline. The forecast returns");

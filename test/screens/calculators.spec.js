@@ -14,6 +14,7 @@ tour('the five calculators', async ({ open }) => {
   for (const tab of ['BMI', 'BMR', 'Body fat', 'Ideal weight', 'Calories']) {
     await meera.tap(tab);
     await meera.tap('Calculate');
+    await meera.sees('Save for Arun');
     const name = `calculator-${tab.toLowerCase().replace(' ', '-')}`;
     await capture(meera, name, { withStates: tab === 'BMI' });
   }

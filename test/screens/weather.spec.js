@@ -5,7 +5,7 @@ import { tour } from './support/tour.js';
 
 tour('weather, from readings and from typical figures', async ({ open }) => {
   const meera = await open(TEST_LOGINS.patient);
-  await meera.sees('Satisfactory');
+  await meera.sees('Partly cloudy');
   await capture(meera, 'weather-card');
 
   await meera.tap(/change city$/);

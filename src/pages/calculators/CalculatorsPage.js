@@ -62,6 +62,7 @@ export const CalculatorsPage = ({ navigation, route }) => {
     >
       <PageScroll key={kind} ref={page}>
         <CalculatorForm kind={kind} form={form} />
+        {form.isIncomplete && <Note icon="up" color="danger" text={t('errors.above')} />}
         <ProblemCard problem={form.isImpossible && { code: 'impossible_result' }} />
         <Button
           kind={result ? 'outlined' : 'filled'}

@@ -32,17 +32,24 @@ export const ResultCard = ({ result, member }) => {
   const { kind, inputs, value } = result;
   const { scale, hasEnergyBars, meaning, caution } = explain(result, member);
   const verdict = verdictOn(result, member);
+  const unit = t(`kinds.${kind}.unit`);
   // With no scale to go by, the caution is the main thing to know.
   const Caution = scale ? Note : Callout;
 
   return (
-    <Card title={t(`kinds.${kind}.name`)} meta={t(`kinds.${kind}.unit`)}>
-      <Inline accessible role="status" aria-live="polite" gap="medium">
+    <Card title={t(`kinds.${kind}.name`)} meta={verdict && unit}>
+      <Inline
+        accessible
+        role="status"
+        aria-live="polite"
+        gap="medium"
+        align={verdict ? 'center' : 'baseline'}
+      >
         <Text variant="display">
           {showValue(result)}
           {kind === 'bodyfat' && '%'}
         </Text>
-        {verdict && <Verdict verdict={verdict} />}
+        {verdict ? <Verdict verdict={verdict} /> : <Meta variant="bodyLarge">{unit}</Meta>}
       </Inline>
       {scale && <BodyScale scale={scale} value={value} />}
       {meaning && <Text variant="meta">{t(`meaning.${kind}`, meaning)}</Text>}

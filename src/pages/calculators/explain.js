@@ -25,7 +25,7 @@ export const explain = (metric, member) => {
 
   const weightAt = bmi => weightAtBmi(bmi, inputs.heightCm);
   const normal = bestBand(BMI_SCALE);
-  const meaning = { from: weightAt(normal.from), to: weightAt(normal.to) };
+  const meaning = { from: Math.ceil(weightAt(normal.from)), to: Math.floor(weightAt(normal.to)) };
 
   switch (kind) {
     case 'bmi':

@@ -40,6 +40,7 @@ export const useCalculator = (kind, { member, open: chooseMember }, entries) => 
     values,
     inputs,
     result,
+    isIncomplete: wasTried && Object.values(inputs).includes(null),
     isImpossible: value === null,
     isSaved: Boolean(asked.isSaved),
     isWrong: name => wasTried && inputs[name] === null,

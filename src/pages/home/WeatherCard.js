@@ -79,8 +79,10 @@ export const WeatherCard = ({ cityChoice: { cityId, cities, open }, onOpen }) =>
     >
       <WeatherNow weather={weather} now={now} />
       <Stack gap="small" padding="medium" style={styles.below}>
+        {weather.aqiSource === 'reading' && (
+          <Meta color="ink">{t(`advice.${aqiBand(weather.aqi)}`)}</Meta>
+        )}
         <Outlook weather={weather} />
-        {weather.aqiSource === 'reading' && <Meta>{t(`advice.${aqiBand(weather.aqi)}`)}</Meta>}
       </Stack>
     </Tap>
   );

@@ -5,7 +5,6 @@ import { sql, when } from '../database/sql.js';
 import { ownedBy, selectAppointmentsFor } from './appointmentViews.js';
 import { onDate } from './onDate.js';
 
-// Spelt out, so that PostgreSQL can use the indexes that hold only open appointments.
 const OPEN = sql`a.status in ('booked', 'confirmed')`;
 
 const upcoming = now => sql`(${OPEN} and a.start >= ${before(now, RUNNING_LATE)})`;

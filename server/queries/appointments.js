@@ -14,5 +14,5 @@ export const insertAppointmentEvent = (tx, { by, ...event }) =>
 
 export const deleteOpenTasks = (tx, appointmentId) =>
   tx.run(
-    sql`delete from concierge_tasks where appointment_id = ${appointmentId} and status = 'open'`
+    sql`delete from concierge_tasks where appointment_id = ${appointmentId} and status <> 'done'`
   );

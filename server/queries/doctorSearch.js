@@ -4,8 +4,6 @@ import { sql, when } from '../database/sql.js';
 import { isFreeNow } from './availability.js';
 import { nextSlotOf } from './nextSlot.js';
 
-const FARTHEST = sql`1e6::float8`;
-
 const OFFERS = {
   in_person: sql`p.id is not null`,
   tele: sql`d.tele_enabled`,
@@ -13,18 +11,9 @@ const OFFERS = {
 };
 
 /** A doctor whose place is inactive is left with teleconsults, like one who has no place. */
-const practising = ({ mode = 'any', cityId }) => sql`
+const practising = (mode = 'any') => sql`
   from doctors d left join partners p on p.id = d.partner_id and p.active
-  where d.active and ${OFFERS[mode]} ${when(cityId, sql`and p.city_id = ${cityId}`)}`;
-
-/** Grows with distance, and needs no trigonometry for each row. */
-const remoteness = ({ lat, lon }) => sql`
-  coalesce((p.lat - ${lat}) ^ 2 + ((p.lon - ${lon}) * ${Math.cos((lat * Math.PI) / 180)}) ^ 2, ${FARTHEST})`;
-
-const rankFor = ({ mode, origin }, now) => {
-  if (mode === 'tele') return sql`(not ${isFreeNow(now)})::int`;
-  return origin ? remoteness(origin) : FARTHEST;
-};
+  where d.active and ${OFFERS[mode]}`;
 
 const nextSlot = ({ mode, date }, now) =>
   nextSlotOf(sql`d.id`, { modes: mode && modesServing(mode), date }, now);
@@ -35,31 +24,51 @@ const profile = (filters, now) => sql`
     select id, type, name, city_id as "cityId", address, locality, phone, lat, lon, offer
     from partners where id = d.partner_id and active) place) as partner`;
 
+const matching = (filters, now) => {
+  const { specialty, words, date, availableNow } = filters;
+  const text = sql`lower(concat_ws(' ', d.name, d.specialty, p.name))`;
+  return sql`
+    ${when(specialty, sql`and lower(d.specialty) = lower(${specialty})`)}
+    ${when(words.length, sql`and ${text} like all(${words.map(word => `%${word}%`)})`)}
+    ${when(availableNow, sql`and ${isFreeNow(now)}`)}
+    ${when(date, sql`and ${nextSlot(filters, now)} is not null`)}`;
+};
+
 export const findDoctorProfile = (db, id, now) =>
-  db.one(sql`select ${profile({}, now)} ${practising({})} and d.id = ${id}`);
+  db.one(sql`select ${profile({}, now)} ${practising()} and d.id = ${id}`);
+
+export const listDoctorsByName = (db, { after, limit, ...filters }, now) =>
+  selectPage(
+    db,
+    sql`select ${profile(filters, now)} ${practising(filters.mode)} ${matching(filters, now)}`,
+    { by: { name: sql`d.name`, id: sql`d.id` }, after, limit }
+  );
 
 /**
- * Nearest first or, for teleconsults, whoever is available now. `offset 0` makes PostgreSQL sort the
- * doctors before it looks at slots, so it reads the slots of only as many as fill the page.
+ * A city's doctors, nearest `origin` first. Each `offset 0` keeps PostgreSQL from flattening its
+ * subquery, so it walks the places outwards and stops once the page is full.
  */
-export const listDoctorProfiles = (db, filters, now) => {
-  const { specialty, words, date, availableNow, after, limit } = filters;
-  const patterns = words.map(word => `%${word}%`);
+export const listDoctorsNear = (db, { cityId, origin, after, limit, ...filters }, now) => {
+  const degreeEast = Math.cos((origin.lat * Math.PI) / 180);
   return selectPage(
     db,
     sql`
-      select ${profile(filters, now)} from (
-        select d.*, ${rankFor(filters, now)} as rank ${practising(filters)}
-          ${when(specialty, sql`and lower(d.specialty) = lower(${specialty})`)}
-          ${when(availableNow, sql`and ${isFreeNow(now)}`)}
-          ${when(words.length, sql`and lower(concat_ws(' ', d.name, d.specialty, p.name)) like all(${patterns})`)}
-        order by rank, d.id offset 0) d
-      where ${date ? sql`${nextSlot(filters, now)} is not null` : sql`true`}`,
-    { by: { rank: sql`d.rank`, id: sql`d.id` }, after, limit }
+      select ${profile(filters, now)}, p.remoteness
+      from (
+        select id, name,
+          (lat - ${origin.lat}) ^ 2 + ((lon - ${origin.lon}) * ${degreeEast}) ^ 2 as remoteness
+        from partners where city_id = ${cityId} and active order by remoteness offset 0
+      ) p, lateral (
+        select * from doctors d
+        where d.partner_id = p.id ${matching(filters, now)} offset 0
+      ) d
+      where d.active`,
+    { by: { remoteness: sql`p.remoteness`, id: sql`d.id` }, after, limit }
   );
 };
 
-export const listSpecialties = (db, filters) =>
+export const listSpecialties = (db, { mode, cityId }) =>
   db.all(sql`
-    select min(d.specialty) as name, count(*) as doctors ${practising(filters)}
+    select min(d.specialty) as name, count(*) as doctors ${practising(mode)}
+      ${when(cityId, sql`and p.city_id = ${cityId}`)}
     group by lower(d.specialty) order by 1`);

@@ -24,8 +24,7 @@ export const routes = [
   {
     method: 'GET',
     url: '/doctors',
-    summary:
-      'Doctors with their next free slot: nearest first or, for teleconsults, available first',
+    summary: 'Doctors with their next free slot: nearest first within a city, or else by name',
     roles: ROLES,
     query: input({}, { ...scope, ...filters, ...position, ...paging }),
     response: listOf(doctor, { distanceFrom }),

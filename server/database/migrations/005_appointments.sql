@@ -36,8 +36,8 @@ create index on appointments (user_id, start);
 create index on appointments (member_id, ends_at);
 create index on appointments (partner_id, start, id);
 create index on appointments (doctor_id, start, id);
-create index on appointments (partner_id, start, id) where status in ('booked', 'confirmed');
-create index on appointments (doctor_id, start, id) where status in ('booked', 'confirmed');
+create index on appointments (partner_id, status, start);
+create index on appointments (doctor_id, status, start);
 
 create table appointment_events (
   appointment_id uuid references appointments,

@@ -3,7 +3,8 @@ import { cashbackFor } from '../../../rules/pricing.js';
 import { found } from '../../../rules/Problem.js';
 import {
   findDoctorProfile,
-  listDoctorProfiles,
+  listDoctorsByName,
+  listDoctorsNear,
   listSpecialties,
 } from '../../queries/doctorSearch.js';
 import { findOrigin } from '../findOrigin.js';
@@ -29,17 +30,18 @@ const described = ({ partner, ...doctor }, origin) => ({
 
 export const searchDoctors = async ({ database, clock }, caller, query) => {
   const origin = await findOrigin(database, { cityId: caller.cityId, ...query });
-  const { items, next } = await listDoctorProfiles(
-    database,
-    {
-      ...query,
-      origin,
-      cityId: cityToSearch(caller, query),
-      specialty: query.specialty?.trim(),
-      words: searchWords(query.q),
-    },
-    clock.now()
-  );
+  const cityId = cityToSearch(caller, query);
+  if (cityId && !origin) return { items: [], next: null };
+
+  const filters = {
+    ...query,
+    cityId,
+    origin,
+    specialty: query.specialty?.trim(),
+    words: searchWords(query.q),
+  };
+  const list = cityId ? listDoctorsNear : listDoctorsByName;
+  const { items, next } = await list(database, filters, clock.now());
   return {
     items: items.map(doctor => described(doctor, origin)),
     next,

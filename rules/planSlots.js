@@ -2,8 +2,10 @@
 import { isOnLeave, modesServing, sessionsOn, timesIn } from './schedules.js';
 import { after, indiaInstant, MINUTE, weekdayOf } from './time.js';
 
-const overlap = (a, b) => a.start < b.endsAt && b.start < a.endsAt;
-const startTogether = (a, b) => +a.start === +b.start;
+// This runs for every pair in a day, and comparing Dates themselves is many times slower.
+const overlap = (a, b) =>
+  a.start.getTime() < b.endsAt.getTime() && b.start.getTime() < a.endsAt.getTime();
+const startTogether = (a, b) => a.start.getTime() === b.start.getTime();
 const areAlike = (a, b) => startTogether(a, b) && +a.endsAt === +b.endsAt && a.mode === b.mode;
 const isPlain = ({ booked, blocked, oneOff }) => !booked && !blocked && !oneOff;
 

@@ -10,9 +10,9 @@ const queuedFor = ({ cityId }) => sql`
   t.status = 'open'
   and (t.agent_id is null
     or t.agent_id = any(array(select id from users where role = 'concierge' and not active)))
-  and exists (
-    select from appointments visit join partners place on place.id = visit.partner_id
-    where visit.id = t.appointment_id and place.city_id = ${cityId})`;
+  and ${cityId} = (
+    select city_id from partners
+    where id = (select partner_id from appointments where id = t.appointment_id))`;
 
 const openFor = ({ id }) => sql`t.status = 'open' and t.agent_id = ${id}`;
 

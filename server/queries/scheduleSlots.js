@@ -1,5 +1,6 @@
 import { indiaDate, indiaInstant } from '../../rules/time.js';
 import { rowValues, sql } from '../database/sql.js';
+import { onDate } from './onDate.js';
 
 const seatsOf = ({ ownerId, start }) => sql`owner_id = ${ownerId} and start = ${start}`;
 
@@ -11,7 +12,7 @@ export const listSlotsFrom = (db, ownerId, from) =>
   );
 
 /** Each time once, free or not, with how many of its seats are taken. */
-export const listTimes = (db, ownerId, { from, until }) =>
+export const listTimes = (db, ownerId, date) =>
   db.all(sql`
     select (array_agg(id order by seat))[1] as id, start, max(ends_at) as ends_at, min(mode) as mode,
       count(*) as seats, count(*) filter (where booked) as taken,
@@ -19,7 +20,7 @@ export const listTimes = (db, ownerId, { from, until }) =>
       array_remove(array_agg((
         select m.name from appointments a join members m on m.id = a.member_id
         where a.slot_id = slots.id and a.status <> 'cancelled') order by seat), null) as patient_names
-    from slots where owner_id = ${ownerId} and start >= ${from} and start < ${until}
+    from slots where owner_id = ${ownerId} and ${onDate(sql`start`, date)}
     group by start order by start`);
 
 export const countSeatsByDay = (db, ownerId, now) =>

@@ -16,6 +16,7 @@ create table doctors (
   active boolean not null default true
 );
 create index on doctors (partner_id);
+create index on doctors (name, id);
 
 -- In the tables below, owner_id is a doctor's id or a lab's partner id.
 create table schedules (

@@ -1,5 +1,5 @@
-import { MINUTES_A_DAY, modesOf } from '../../../rules/schedules.js';
-import { indiaDate, indiaInstant } from '../../../rules/time.js';
+import { modesOf } from '../../../rules/schedules.js';
+import { indiaDate } from '../../../rules/time.js';
 import { listHours, listLeaves } from '../../queries/schedules.js';
 import { countSeatsByDay, listTimes } from '../../queries/scheduleSlots.js';
 import { ownerFor } from './ownerFor.js';
@@ -17,6 +17,5 @@ export const readSchedule = async ({ database, clock }, caller, ownerId) =>
 
 export const readTimes = async ({ database }, caller, ownerId, date) => {
   await ownerFor(database, caller, ownerId);
-  const day = { from: indiaInstant(date), until: indiaInstant(date, MINUTES_A_DAY) };
-  return { items: await listTimes(database, ownerId, day), next: null };
+  return { items: await listTimes(database, ownerId, date), next: null };
 };

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useOwnLabPricesInfiniteQuery } from '../../api/partner';
 import { useOfferSwitch } from '../../hooks/useOfferSwitch';
+import { ListTools } from '../../widgets/ListTools';
 import { Callout } from '../../widgets/Note';
 import { OfferSwitch } from '../../widgets/OfferSwitch';
 import { PagedTable } from '../../widgets/PagedList';
 import { LabPriceSheet } from './LabPriceSheet';
-import { ListTools } from './ListTools';
 import { NothingHere } from './NothingHere';
 import { TablePage } from './TablePage';
 import { useLabPriceColumns } from './useLabPriceColumns';

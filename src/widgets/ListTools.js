@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { ChoiceBar } from '../../widgets/ChoiceBar';
-import { Inline, Stack } from '../../widgets/Layout';
-import { SearchField } from '../../widgets/SearchField';
+import { ChoiceBar } from './ChoiceBar';
+import { Inline, Stack } from './Layout';
+import { SearchField } from './SearchField';
 
 /** A table's filter and search, side by side where there is room. */
 export const ListTools = ({ filter, search }) => (

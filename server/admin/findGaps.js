@@ -2,6 +2,7 @@ import { orderCode } from '../../rules/orders.js';
 import { addDays, after, before, DAY, indiaDate } from '../../rules/time.js';
 import { READING_LIFETIME } from '../../rules/weather.js';
 import {
+  countOrphanedBookings,
   listFailedRefunds,
   surveyCity,
   surveyDoctors,
@@ -37,6 +38,9 @@ const partnerGaps = (partner, today) =>
     licenceGap(partner, today),
   ].map(gap => gap && `${partner.name} (${partner.code}) ${gap}.`);
 
+const orphanGap = ({ name, count }) =>
+  `${name} takes no more bookings but still has ${count}: have the desk keep or cancel each.`;
+
 const refundGap = ({ id, amountPaise, orderNumber }) => {
   const purchase = orderNumber ? `order ${orderCode(orderNumber)}` : 'a teleconsult';
   return `A refund of ₹${plainRupees(amountPaise)} for ${purchase} failed: retry-refund ${id}`;
@@ -59,6 +63,7 @@ export const findGaps = async (db, cityId, now) => {
     !hasConcierge && 'There is no concierge: import staff.',
     !(weatherAt > before(now, READING_LIFETIME)) &&
       'There is no weather reading from the last 24 hours: import weather or cpcb.',
+    ...(await countOrphanedBookings(db, cityId, now)).map(orphanGap),
     ...(await listFailedRefunds(db, cityId)).map(refundGap),
   ].filter(Boolean);
 };

@@ -27,6 +27,17 @@ export const surveyCity = (db, cityId) =>
         as has_concierge,
       (select max(time) from weather where city_id = ${cityId} and not is_forecast) as weather_at`);
 
+/** Upcoming bookings with a doctor or at a partner that has since been made inactive. */
+export const countOrphanedBookings = (db, cityId, now) =>
+  db.all(sql`
+    select coalesce(d.name, p.name) as name, count(*)
+    from partners p
+    join appointments a on a.partner_id = p.id
+    left join doctors d on d.id = a.doctor_id
+    where p.city_id = ${cityId} and a.start > ${now} and a.status in ('booked', 'confirmed')
+      and (not p.active or not d.active)
+    group by 1 order by 1`);
+
 /** A teleconsult belongs to no city, so its refund is listed for each. */
 export const listFailedRefunds = (db, cityId) =>
   db.all(sql`

@@ -9,7 +9,7 @@ const headingKey = heading => plain(heading.replace(/\((in )?(rs\.?|inr|rupees|â
 const listHeadings = columns => columns.map(({ heading }) => heading).join(', ');
 
 /** Each column with the headings that it answers to, the surest first. */
-const withNames = (columns, renamings) => {
+export const withNames = (columns, renamings) => {
   const theirsFor = new Map(renamings.map(([theirs, ours]) => [plain(ours), theirs]));
   for (const [, ours] of renamings) {
     if (!columns.some(({ heading }) => plain(heading) === plain(ours))) {
@@ -27,6 +27,9 @@ const withNames = (columns, renamings) => {
     return { ...column, needed: !column.optional, names: names.filter(n => !taken.includes(n)) };
   });
 };
+
+export const mentionsAll = (columns, line) =>
+  columns.every(({ needed, names }) => !needed || names.some(name => plain(line).includes(name)));
 
 const placeColumns = (columns, { line, cells }) => {
   const keys = cells.map(headingKey);
@@ -52,11 +55,8 @@ const likeliestHeader = async (rows, columns) => {
  * Takes rows up to the headings, past any title. Gives that row's `line` and `cells`, the `columns`
  * that it has, each with its place `at`, and the headings left `unread`.
  */
-export const findHeader = async (rows, columns, renamings) => {
-  const { line, cells, placed, missing } = await likeliestHeader(
-    rows,
-    withNames(columns, renamings)
-  );
+export const findHeader = async (rows, columns) => {
+  const { line, cells, placed, missing } = await likeliestHeader(rows, columns);
   const present = placed.filter(({ at }) => at >= 0);
 
   if (present.length === 0) {

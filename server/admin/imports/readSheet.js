@@ -28,9 +28,10 @@ async function* decode(bytes, breaks) {
 }
 
 /** Papa Parse's results, a row at a time, and no faster than they are taken. */
-const parse = text => {
+const parse = (text, beforeFirstChunk) => {
   const results = new Readable({ objectMode: true, read: () => text.resume() });
   Papa.parse(text, {
+    beforeFirstChunk,
     skipEmptyLines: 'greedy',
     step: result => results.push(result) || text.pause(),
     complete: () => results.push(null),
@@ -39,14 +40,22 @@ const parse = text => {
   return results.on('close', () => text.destroy());
 };
 
-/** The rows that hold anything, as `{ line, cells }`, of a CSV file given as buffers. */
-export async function* readSheet(bytes) {
+/**
+ * The rows that hold anything, as `{ line, cells }`, of a CSV file given as buffers. They start at
+ * the first line that `mayBeHeadings`, since a title would mislead the parser about the separator.
+ */
+export async function* readSheet(bytes, mayBeHeadings) {
   const breaks = [];
-  let passed = 0;
+  let [passed, titleLength] = [0, 0];
+  const dropTitle = start => {
+    titleLength = [...start.matchAll(/.+/g)].find(([line]) => mayBeHeadings(line))?.index ?? 0;
+    return start.slice(titleLength);
+  };
+  const results = parse(Readable.from(decode(bytes, breaks)), dropTitle);
 
-  for await (const { data: cells, errors, meta } of parse(Readable.from(decode(bytes, breaks)))) {
+  for await (const { data: cells, errors, meta } of results) {
     // The cursor is past the row's own line break, which is counted with the next row.
-    while (breaks[passed] < meta.cursor - 1) passed += 1;
+    while (breaks[passed] < titleLength + meta.cursor - 1) passed += 1;
     const line = passed + 1 - countBreaks(cells.join().replace(/\n$/, ''));
 
     // An open quote swallows the rows after it, so none of them can be trusted.

@@ -6,7 +6,7 @@ import { markSavepoint, refreshStatistics } from '../../queries/imports.js';
 import { refuse } from '../Refusal.js';
 import { createTally } from './createTally.js';
 import { fieldOf } from './fieldOf.js';
-import { findHeader } from './findHeader.js';
+import { findHeader, mentionsAll, withNames } from './findHeader.js';
 import { readRows } from './readRows.js';
 import { readSheet } from './readSheet.js';
 
@@ -86,8 +86,9 @@ const loadRows = async (tx, { kind, header, rows, now, onProgress }) => {
 export const runImport = async ({ database, clock }, kindName, bytes, options = {}) => {
   const { dryRun, renamings = [], onProgress } = options;
   const kind = await findKind(kindName);
-  const rows = readSheet(Readable.from(bytes));
-  const header = await findHeader(rows, kind.columns, renamings);
+  const columns = withNames(kind.columns, renamings);
+  const rows = readSheet(Readable.from(bytes), line => mentionsAll(columns, line));
+  const header = await findHeader(rows, columns);
 
   const outcome = await database.transaction(async tx => {
     await lockName(tx, 'import');

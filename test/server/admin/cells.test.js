@@ -70,18 +70,20 @@ test('a partner’s phone may be a landline, with its STD code', () => {
 });
 
 test('rows and their line numbers are the same however the file arrives in pieces', () => {
-  const start = 'code,name\r\nM1,a\r\n';
+  const start = '"Made-up" list\r\ncode,name\r\nM1,a\r\n';
   const rest = Buffer.from('\r\nM2,"दो\r\nपंक्ति"\r\n,\rM3,"₹ ""x"""\nM4,last');
   const cuts = fc.uniqueArray(fc.integer({ min: 1, max: rest.length - 1 }));
 
   const isReadAlike = async places => {
     const edges = [0, ...places.sort((a, b) => a - b)];
     const pieces = edges.map((edge, i) => rest.subarray(edge, edges[i + 1]));
-    const rows = await Readable.from(readSheet([Buffer.from(start), ...pieces])).toArray();
+    const rows = await Readable.from(
+      readSheet([Buffer.from(start), ...pieces], line => line === 'code,name')
+    ).toArray();
     assert.deepEqual(rows.slice(2), [
-      { line: 4, cells: ['M2', 'दो\nपंक्ति'] },
-      { line: 7, cells: ['M3', '₹ "x"'] },
-      { line: 8, cells: ['M4', 'last'] },
+      { line: 5, cells: ['M2', 'दो\nपंक्ति'] },
+      { line: 8, cells: ['M3', '₹ "x"'] },
+      { line: 9, cells: ['M4', 'last'] },
     ]);
   };
   return fc.assert(fc.asyncProperty(cuts, isReadAlike), { seed: 7, numRuns: 60 });

@@ -170,6 +170,16 @@ test('a name in the statement cannot run as a formula', async () => {
   assert.ok("'=1+1" in (await statement('2027-01-08', '2027-01-08')));
 });
 
+test('check names a doctor who was made inactive with bookings ahead', async () => {
+  await patient.post('/appointments', { slotId: await slotAt('2027-01-12T09:00'), memberId });
+  await load(
+    'doctors',
+    'phone,name,specialty,registration no,active',
+    '9000030001,Dr Anjali Devrukh,Cardiology,R1,no'
+  );
+  assert.match((await admin(world, 'check', 'blr')).printed, /Dr Anjali Devrukh .* still has 1/);
+});
+
 test('a mistyped command is answered with what was wrong', async () => {
   const mistakes = [
     [['launch'], /check CITY[^]*statement FROM TO/],

@@ -102,6 +102,13 @@ test('a file as people save it gives the same result as the clean one', async ()
   }
 });
 
+test('a title hides the separator neither of two columns nor of cells full of commas', async () => {
+  const narrow = await load('stock', 'Shelf list', 'partner;medicine', 'PH1;M1');
+  const rows = ['T5', 'T6', 'T7'].map(code => `${code}\tT3, T4, TSH\ttest\t\t`);
+  const wordy = await load('tests', 'Our tests', 'code\tname\tkind\tpreparation\toffer', ...rows);
+  assert.deepEqual([narrow.loaded, wordy.loaded], [1, 3]);
+});
+
 test('a blank cell or an absent column keeps what is stored, and defaults are for new rows', async () => {
   await load('tests', 'code,name,kind,preparation,offer', 'T8,HbA1c,test,None needed,N');
   await load('tests', 'code,name,kind,offer', 'T8,Glycated haemoglobin,Test,', 'T9,ESR,TEST,');

@@ -40,7 +40,7 @@ test('missing, out-of-range and impossible measurements are refused, and say why
   assert.equal((await patient.get('/metrics')).total, 0);
 });
 
-test('a save sent late and twice is kept once, at its own time but never a future one', async () => {
+test('a save sent late and twice is kept once, at its own time unless that cannot be', async () => {
   const patient = await makePatient(world);
   const now = world.clock.now();
   const createdAt = before(now, DAY).toISOString();
@@ -49,7 +49,9 @@ test('a save sent late and twice is kept once, at its own time but never a futur
   const [first, second] = await Promise.all([send(), send()]);
   assert.deepEqual(second, first);
   assert.deepEqual((await patient.get('/metrics')).items, [{ ...first, createdAt }]);
-  assert.equal((await save(patient, { createdAt: after(now, DAY) })).createdAt, now.toISOString());
+  for (const wrong of [after(now, DAY), new Date(0)]) {
+    assert.equal((await save(patient, { createdAt: wrong })).createdAt, now.toISOString());
+  }
 });
 
 test('history is filtered and paged, and goes with its entry or its member', async () => {

@@ -1,5 +1,5 @@
 import { after, MINUTE } from '../../rules/time.js';
-import { makePartner, makePatient, makeSlot } from '../support/make.js';
+import { makeCity, makePartner, makePatient, makeSlot } from '../support/make.js';
 import { makeHospital, makeLabPrice, makeVisit } from '../support/makeAppointments.js';
 import { makeLabTest } from '../support/makeCatalogue.js';
 import { expect, test } from './support/journey.js';
@@ -21,10 +21,10 @@ test('acceptance check 5: of two people on one slot, one books in four taps and 
   for (const start of [FRIDAY, '2027-01-08T10:45+05:30', '2027-01-11T17:00+05:30']) {
     await makeSlot(world, doctor, { start });
   }
-  const [meera, tara] = await Promise.all([
-    open(patient),
-    open(await makePatient(world, { cityId })),
-  ]);
+  const rival = await makePatient(world, { cityId, name: 'Tara Menezil' });
+  const lucknow = await makeCity(world, { name: 'Lucknow' });
+  await rival.post('/members', { name: 'Kamala', relation: 'parent', cityId: lucknow.id });
+  const [meera, tara] = await Promise.all([open(patient), open(rival)]);
   await Promise.all([pickTime(meera, '10:30 am'), pickTime(tara, '10:30 am')]);
 
   await meera.tap(BOOK_FRIDAY);
@@ -33,6 +33,13 @@ test('acceptance check 5: of two people on one slot, one books in four taps and 
   await tara.sees('slot just taken');
   await expect(tara.control('10:30 am')).toHaveCount(0);
   await expect(tara.control('10:45 am')).toBeVisible();
+
+  await test.step('switching to a parent’s city goes back to search there', async () => {
+    await tara.tap(/^For /);
+    await tara.tap(/^Kamala/);
+    await tara.tap('Switch to Lucknow');
+    await expect(tara.control('City, Lucknow')).toBeVisible();
+  });
 
   await test.step('the winner reschedules, then cancels', async () => {
     await meera.tap('Reschedule');

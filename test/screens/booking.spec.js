@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '../../dev/demo/testLogins.js';
+import { makeHospital } from '../support/makeAppointments.js';
 import { capture } from './support/capture.js';
 import { tour } from './support/tour.js';
 
@@ -32,6 +33,8 @@ tour('finding and booking a doctor', async ({ open }) => {
   await meera.tap(/^Video/);
   await meera.tap(A_TIME);
   await capture(meera, 'doctor-video');
+  await meera.tap(/^Continue with/);
+  await meera.sees(/^Pay ₹450/);
 });
 
 tour('comparing and booking labs', async ({ open }) => {
@@ -50,4 +53,19 @@ tour('comparing and booking labs', async ({ open }) => {
   await meera.tap(/^Choose a time/);
   await meera.tap(A_TIME);
   await capture(meera, 'lab-slots', { withStates: true });
+});
+
+tour('a city with no free times and no labs', async ({ open, world }) => {
+  const meera = await open((await makeHospital(world)).patient);
+  await meera.tap(/^Doctors/);
+  await meera.tap(/^View, /);
+  await meera.sees('No free times');
+  await capture(meera, 'doctor-empty');
+  await meera.tap('Back');
+  await meera.tap('Back');
+
+  await meera.tap(/^Labs/);
+  await meera.tap(/Not in your city yet/);
+  await meera.sees('No lab offers this');
+  await capture(meera, 'lab-compare-empty');
 });

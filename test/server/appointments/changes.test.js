@@ -8,6 +8,7 @@ import { sendReminders } from '../../../server/operations/appointments/sendRemin
 import { TEST_START } from '../../standIns/clock.js';
 import { makeConcierge, makeDoctor, makePatient, makeSlot } from '../../support/make.js';
 import { bookSlot, makeHospital, makeVisit } from '../../support/makeAppointments.js';
+import { makeTeleconsult } from '../../support/makeTeleconsults.js';
 import { worldForFile } from '../../support/worldForFile.js';
 
 const world = await worldForFile();
@@ -100,6 +101,21 @@ test('a refused reschedule keeps the time that the patient had', async () => {
   await assert.rejects(reschedule(patient, visit, elsewhere), { code: 'slot_of_another' });
   await assert.rejects(reschedule(patient, visit, call), { code: 'slot_of_another' });
   assert.deepEqual(await patient.get(`/appointments/${visit.id}`), visit);
+});
+
+test('a teleconsult keeps its payment when moved, and is refunded once when cancelled', async () => {
+  const { desk, doctor, patient } = await makeHospital(world, { teleFeePaise: 40000 });
+  const options = { inMinutes: 180, mode: 'audio', reason: 'Dizzy' };
+  const call = await makeTeleconsult(world, { patient, doctor }, options);
+  const moved = await reschedule(patient, call, await makeSlot(world, doctor, { mode: 'video' }));
+  assert.deepEqual([moved.mode, moved.paymentId, moved.refunds], ['audio', call.paymentId, []]);
+  assert.equal((await desk.get(`/appointments/${call.id}`)).reason, undefined);
+
+  const [{ refunds }] = await Promise.all([patient, desk].map(by => move(by, call, 'cancelled')));
+  assert.deepEqual(
+    refunds.map(({ amountPaise }) => amountPaise),
+    [40000]
+  );
 });
 
 test('a reminder whose moment has passed at booking is skipped', async () => {

@@ -5,7 +5,7 @@ import { StatusTag } from './StatusTag';
 const LOOKS = {
   booked: { tone: 'warn', icon: 'clock' },
   confirmed: { tone: 'success', icon: 'success' },
-  completed: { tone: 'info', icon: 'checkAll' },
+  completed: { tone: 'success', icon: 'checkAll' },
   cancelled: { tone: 'danger', icon: 'close' },
   no_show: { tone: 'neutral', icon: 'noShow' },
 };

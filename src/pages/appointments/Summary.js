@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { isOpen } from '../../../rules/appointments';
 import { SECOND } from '../../../rules/time';
 import { colors } from '../../globalStyles';
+import { useDial } from '../../hooks/useDial';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
@@ -37,6 +38,7 @@ const CallActions = ({ appointment }) => {
 const PlaceActions = ({ place: { name, phone, lat, lon } }) => {
   const { t } = useTranslation('appointments');
   const { device } = useServices();
+  const dial = useDial();
   return (
     <Inline>
       <Button
@@ -45,12 +47,7 @@ const PlaceActions = ({ place: { name, phone, lat, lon } }) => {
         label={t('directions')}
         onPress={() => device.openDirections({ lat, lon, label: name })}
       />
-      <Button
-        grow
-        icon="call"
-        label={t('callDesk')}
-        onPress={() => device.openLink(`tel:${phone}`)}
-      />
+      <Button grow icon="call" label={t('callDesk')} onPress={() => dial(phone)} />
     </Inline>
   );
 };

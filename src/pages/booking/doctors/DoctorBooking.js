@@ -2,28 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TELE_MODES } from '../../../../rules/teleconsults';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePatientChoice } from '../../../hooks/usePatientChoice';
 import { useFormat } from '../../../localization/useFormat';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
 import { Button } from '../../../widgets/Button';
-import { ChoiceBar } from '../../../widgets/ChoiceBar';
 import { DoctorHeading } from '../../../widgets/DoctorHeading';
 import { EmergencyNote } from '../../../widgets/EmergencyNote';
 import { PageScroll } from '../../../widgets/PageScroll';
+import { StatusTag } from '../../../widgets/StatusTag';
 import { SlotFooter } from '../slots/SlotFooter';
 import { SlotPicker } from '../slots/SlotPicker';
 import { useSlotChoice } from '../slots/useSlotChoice';
 import { TermsLine } from '../TermsLine';
 import { useVisitBooking } from '../useVisitBooking';
 import { Whereabouts } from '../Whereabouts';
-
-const modesOf = ({ partner, teleEnabled }) => [
-  ...(partner ? ['in_person'] : []),
-  ...(teleEnabled ? TELE_MODES : []),
-];
+import { ModeChoice, modesOffered } from './ModeChoice';
 
 /** A doctor's profile and slots. A visit is booked here; a call goes on to its checkout. */
 export const DoctorBooking = ({ doctor, memberId, firstMode, date }) => {
@@ -33,17 +28,17 @@ export const DoctorBooking = ({ doctor, memberId, firstMode, date }) => {
   const isOnline = useIsOnline();
   const { id: doctorId, feePaise, teleFeePaise, cashbackPaise } = doctor;
 
-  const modes = modesOf(doctor);
+  const modes = modesOffered(doctor);
   const [wantedMode, setWantedMode] = useState(firstMode);
   const mode = modes.includes(wantedMode) ? wantedMode : modes[0];
   const isVisit = mode === 'in_person';
-  const feeFor = each => format.rupees(each === 'in_person' ? feePaise : teleFeePaise);
 
   const choice = useSlotChoice({ ownerType: 'doctor', ownerId: doctorId, mode }, date);
   const patient = usePatientChoice({ memberId, offersCity: isVisit });
   const terms = { pricePaise: feePaise, cashbackPaise };
   const visit = useVisitBooking({ choice, patient, terms, searchScreen: SCREENS.doctors });
-  const checkOut = slot =>
+  const checkOut = slot => {
+    choice.pickSlot(null);
     navigation.navigate(SCREENS.teleconsultCheckout, {
       doctorId,
       known: doctor,
@@ -51,14 +46,14 @@ export const DoctorBooking = ({ doctor, memberId, firstMode, date }) => {
       mode,
       memberId: patient.member?.id,
     });
+  };
 
   const toolbar = (
     <>
       <DoctorHeading doctor={doctor} now={choice.now} />
-      <ChoiceBar
-        label={t('doctor.mode')}
-        options={modes.map(value => ({ value, label: t(`modes.${value}`), amount: feeFor(value) }))}
-        value={mode}
+      <ModeChoice
+        doctor={doctor}
+        mode={mode}
         onChange={picked => {
           setWantedMode(picked);
           choice.pickSlot(null);
@@ -70,14 +65,20 @@ export const DoctorBooking = ({ doctor, memberId, firstMode, date }) => {
     <SlotFooter choice={choice} {...visit}>
       <TermsLine
         cost={t('book.nothingNow')}
-        perk={cashbackPaise > 0 && t('cashback', { amount: format.rupees(cashbackPaise) })}
+        perk={
+          doctor.partner.offer ? (
+            cashbackPaise > 0 && t('cashback', { amount: format.rupees(cashbackPaise) })
+          ) : (
+            <StatusTag tone="warn" label={t('common:price.offerUnavailable')} />
+          )
+        }
         patient={patient}
       />
     </SlotFooter>
   ) : (
     <SlotFooter hasCheckout choice={choice} labelKey="doctor.continueWith" onTake={checkOut}>
       <TermsLine
-        cost={t('doctor.payNext', { amount: feeFor(mode) })}
+        cost={t('doctor.payNext', { amount: format.rupees(teleFeePaise) })}
         perk={t('doctor.private')}
         patient={patient}
       />

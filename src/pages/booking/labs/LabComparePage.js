@@ -64,6 +64,9 @@ export const LabComparePage = ({ navigation, route }) => {
     <AppFrame title={t('labs.compare')} toolbar={<LabSteps step="lab" />} footer={footer}>
       <PageScroll>
         {test && <TestCard showsPreparation test={test} trailing={change} />}
+        {chosen && distanceFrom === 'city_centre' && (
+          <Note isCentred icon="place" text={t('fromCentre')} />
+        )}
         <Loaded query={query}>
           {() =>
             chosen ? (
@@ -80,9 +83,6 @@ export const LabComparePage = ({ navigation, route }) => {
             )
           }
         </Loaded>
-        {chosen && distanceFrom === 'city_centre' && (
-          <Note isCentred icon="place" text={t('fromCentre')} />
-        )}
       </PageScroll>
       <CitySheet choice={cityChoice} />
     </AppFrame>

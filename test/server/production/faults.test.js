@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { rename } from 'node:fs/promises';
 import { after, test } from 'node:test';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { withMaintenanceClient } from '../../../dev/server/databases.js';
 import { sumOf } from '../../../rules/pricing.js';
@@ -29,7 +29,7 @@ const ORDER_PAISE = 8000;
 const { databaseName, env, gateway, processor, start, signIn } = await deploy();
 // Both find the database empty, and migrate it at the same moment.
 const servers = await Promise.all([start(), start()]);
-const { acknowledged, seen, persistent, runErrands } = createTraffic(
+const { acknowledged, answers, seen, persistent, runErrands } = createTraffic(
   servers.map(({ origin }) => origin),
   processor
 );
@@ -70,14 +70,16 @@ const makeFamilies = async () => {
   return families;
 };
 
-/** Starts a fault amid a round of errands, and ends it once clients have `felt` it. */
+/** Starts a fault while half of the families are under way, and ends it once clients have `felt` it. */
 const rideOut = async ({ begin, end, felt = 'unavailable' }) => {
   const families = await makeFamilies();
-  const before = { ...seen };
+  const feltBefore = seen[felt];
+  const latecomers = families.splice(SLOTS_A_ROUND);
   const fault = async () => {
-    while (seen.answers < before.answers + 3) await nextTurn();
+    await once(answers, 'answer');
     await begin();
-    await eventually(() => seen[felt] >= before[felt] + 5).finally(end);
+    const ending = eventually(() => seen[felt] >= feltBefore + SLOTS_A_ROUND).finally(end);
+    await Promise.all([...latecomers.map(runErrands), ending]);
   };
   await Promise.all([...families.map(runErrands), fault()]);
   // A day passes, so that each visit's first reminder falls due during the faults that follow.

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { httpClient } from '../../support/deployment/httpClient.js';
@@ -10,7 +11,8 @@ const MOST_TRIES = 600;
 /** Families at work on several servers, and a note of all that they were told had been saved. */
 export const createTraffic = (origins, processor) => {
   const acknowledged = { records: [], appointments: [], orders: [] };
-  const seen = { answers: 0, unavailable: 0, dropped: 0 };
+  const seen = { unavailable: 0, dropped: 0 };
+  const answers = new EventEmitter();
   let turn = 0;
 
   /** As the app does: the same request under the same key, until some server answers it. */
@@ -21,7 +23,7 @@ export const createTraffic = (origins, processor) => {
         const client = httpClient(origins[(turn += 1) % origins.length], token);
         try {
           const answer = await client[method](path, body, keyed);
-          seen.answers += 1;
+          answers.emit('answer');
           return answer;
         } catch (error) {
           if ((error.status ?? 503) !== 503 || tries === MOST_TRIES) throw error;
@@ -61,5 +63,5 @@ export const createTraffic = (origins, processor) => {
     for (const step of errands.keys()) await errands[(position + step) % errands.length](family);
   };
 
-  return { acknowledged, seen, persistent, runErrands };
+  return { acknowledged, answers, seen, persistent, runErrands };
 };

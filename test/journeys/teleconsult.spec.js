@@ -61,11 +61,15 @@ test('acceptance check 7: join is disabled 15 minutes ahead, and 5 minutes ahead
   ]) {
     await expect(noor.page.getByRole('dialog')).toContainText(text);
   }
+  await noor.tap(/Left knee X-ray/);
+  await expect(noor.page.getByRole('dialog')).toHaveCount(0);
+  await noor.hears();
+  await noor.tap('Back');
   await noor.tap('Close');
 
   await meera.tap('End call');
   await noor.sees('Call ended');
-  await meera.sees(/medicines/i);
+  await meera.sees('Order medicines');
   expect([await meera.tracks(), await noor.tracks()]).toEqual([ENDED, ENDED]);
 
   await noor.tap('View appointment');
@@ -96,7 +100,7 @@ test('a patient pays to consult now, and with the camera refused talks by audio 
     meera.page.context().waitForEvent('page'),
     meera.tap('Pay ₹400'),
   ]);
-  await meera.sees('Held for you');
+  await meera.sees('left to pay');
   await processor.getByRole('button', { name: /^Pay/ }).click();
   await meera.returnToApp();
 
@@ -115,6 +119,23 @@ test('a patient pays to consult now, and with the camera refused talks by audio 
     ['audio ended', 'audio ended'],
     ENDED,
   ]);
+});
+
+test('an audio call connects without asking either side for the camera', async ({
+  open,
+  world,
+}) => {
+  const pair = await makeTelePair(world);
+  await makeTeleconsult(world, pair, { mode: 'audio' });
+
+  const talk = async user => {
+    const side = await watchingMedia(await open(user, { permissions: ['microphone'] }));
+    await side.tap('Join call');
+    await side.sees('You are connected.');
+    await side.hears();
+    expect(await side.tracks()).toEqual(['audio on']);
+  };
+  await Promise.all([pair.patient, pair.doctor.user].map(talk));
 });
 
 test('leaving while the camera prompt is open stops every track', async ({ open, world }) => {

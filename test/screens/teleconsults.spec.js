@@ -11,7 +11,7 @@ import { tour } from './support/tour.js';
 const tapPay = async (person, { database }) => {
   await person.tap(/^I agree/);
   await person.tap(/^Pay ₹/);
-  await person.sees('Held for you');
+  await person.sees('left to pay');
   return database.one(sql`
     select c.pay_url, u.phone as doctor_phone
     from holds h join charges c on c.id = h.charge_id
@@ -24,7 +24,7 @@ tour('consulting now, from the list to the follow-up', async ({ open, world }) =
   await meera.tap(/^Teleconsult/);
   await meera.sees('Within 10 minutes');
   await capture(meera, 'tele-doctors', { withStates: true });
-  await meera.tap(/^Dr /);
+  await meera.tap(/^Dr Noor/);
   await meera.type('What should the doctor know?', 'Left knee hurts on stairs since last week');
   await capture(meera, 'tele-checkout', { withStates: true });
 

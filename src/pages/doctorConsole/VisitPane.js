@@ -14,6 +14,7 @@ import { SCREENS } from '../../screenNames';
 import { Divided } from '../../widgets/Card';
 import { JoinButton } from '../../widgets/JoinButton';
 import { Stack } from '../../widgets/Layout';
+import { Leaf } from '../../widgets/Leaf';
 import { PatientNotes } from '../../widgets/PatientNotes';
 import { Row } from '../../widgets/Row';
 import { DetailPane } from '../../widgets/SplitView';
@@ -52,7 +53,7 @@ export const VisitPane = ({ known, isWaiting, onJoin, onClose }) => {
         <PatientNotes {...notes} />
         {takesDocuments(visit) && (
           <Row
-            icon="prescription"
+            leading={<Leaf icon="send" size={40} />}
             title={t('prescribe')}
             subtitle={t('prescribeHint')}
             onPress={prescribe}

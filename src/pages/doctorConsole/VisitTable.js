@@ -29,8 +29,15 @@ export const VisitTable = ({ period, now, isWaiting, ...table }) => {
     </>
   );
 
+  const timeOverDay = ({ start }) => (
+    <>
+      <Text bold>{format.time(start)}</Text>
+      <Meta>{period !== 'today' && format.relativeDay(start, now)}</Meta>
+    </>
+  );
+
   const columns = [
-    isTablet && { title: t('columns.time'), width: 92, cell: timeOf },
+    isTablet && { title: t('columns.time'), width: 92, cell: timeOverDay },
     { title: t('patient'), cell: patientOf },
     isTablet && { title: t('columns.kind'), width: 92, cell: modeOf },
     {

@@ -58,7 +58,7 @@ export const VisitsPage = ({ navigation }) => {
   );
 
   return (
-    <AppFrame title={user.name} subtitle={dotted(t('console'), user.partner?.name)}>
+    <AppFrame title={t('tab')} subtitle={dotted(t('console'), user.partner?.name)}>
       <SplitView
         detail={pane}
         hint={

@@ -20,14 +20,17 @@ export const LiveCall = ({ appointment, isDoctor, video, onEnd }) => {
   const peer = usePeer(appointment, isDoctor);
   const call = useCall({ appointmentId: appointment.id, video, makesOffer: isDoctor, onEnd });
   const guard = useLeaveGuard(call.room.phase === 'connected');
-  const Tools = isDoctor ? DoctorTools : PatientTools;
 
   return (
     <RoomFrame peer={peer} timer={call.connectedAt ? <CallTimer /> : null} onBack={goBack}>
       <Stage call={call} peer={peer}>
         <PeerStatus call={call} peer={peer} mode={appointment.mode} />
       </Stage>
-      <Tools appointment={appointment} />
+      {isDoctor ? (
+        <DoctorTools appointment={appointment} />
+      ) : (
+        <PatientTools appointment={appointment} isWaiting={call.room.phase === 'waiting'} />
+      )}
       <Controls call={call} hasCamera={video} />
       {guard.isAsking && (
         <ConfirmSheet

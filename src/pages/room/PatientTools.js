@@ -14,7 +14,7 @@ import { RecordSheet } from '../../widgets/RecordSheet';
 import { RoomBar } from './RoomBar';
 
 /** What a patient can do during a call: share a record and, if the doctor is late, give up. */
-export const PatientTools = ({ appointment }) => {
+export const PatientTools = ({ appointment, isWaiting }) => {
   const { t } = useTranslation('teleconsult', { keyPrefix: 'room' });
   const { popTo } = useNavigation();
   const now = useNow();
@@ -33,7 +33,7 @@ export const PatientTools = ({ appointment }) => {
     <>
       <EmergencyNote isCentred color="onNight" />
       <ProblemCard problem={problem} onRetry={() => share(record)} />
-      {isDoctorOverdue(appointment, now) ? (
+      {isWaiting && isDoctorOverdue(appointment, now) ? (
         <RoomBar
           icon="refund"
           title={t('late.title')}

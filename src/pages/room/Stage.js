@@ -19,16 +19,16 @@ export const Stage = ({ call, peer, children }) => {
       {!peerSwitches?.isCameraOn && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>{children}</View>
       )}
-      <Inline align="flex-start" padding="medium" style={styles.overlay}>
-        <Stack grow gap="small" align="flex-start" aria-live="polite">
-          <StageTag icon="lock" label={t('private')} />
-          {peer.registration && <StageTag icon="accredited" label={peer.registration} />}
-          {peerSwitches?.isMicOn === false && (
-            <StageTag icon="microphoneOff" label={t('peerMuted', peer)} />
-          )}
-        </Stack>
+      <Inline align="flex-start" justify="space-between" padding="medium">
+        <StageTag icon="lock" label={t('private')} />
         {call.stream && call.switches.isCameraOn && <SelfView call={call} />}
       </Inline>
+      <Stack gap="small" align="flex-start" padding="medium" aria-live="polite">
+        {peerSwitches?.isMicOn === false && (
+          <StageTag icon="microphoneOff" label={t('peerMuted', peer)} />
+        )}
+        {peer.registration && <StageTag icon="accredited" label={peer.registration} />}
+      </Stack>
     </View>
   );
 };
@@ -36,6 +36,7 @@ export const Stage = ({ call, peer, children }) => {
 const styles = StyleSheet.create({
   stage: {
     flex: 1,
+    justifyContent: 'space-between',
     overflow: 'hidden',
     borderRadius: radii.sheet,
     backgroundColor: colors.nightRaised,
@@ -49,5 +50,4 @@ const styles = StyleSheet.create({
     paddingTop: 110,
     backgroundColor: colors.nightRaised,
   },
-  overlay: { pointerEvents: 'box-none' },
 });

@@ -1,8 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { after, DAY, indiaDate, MINUTE, SECOND } from '../../../rules/time.js';
+import {
+  after,
+  DAY,
+  indiaDate,
+  indiaInstant,
+  MINUTE,
+  SECOND,
+  weekdayOf,
+} from '../../../rules/time.js';
 import { sql } from '../../../server/database/sql.js';
+import { replaceHours } from '../../../server/operations/schedules/replaceHours.js';
 import { insertRow, makePatient } from '../../support/make.js';
 import {
   holdSlot,
@@ -190,6 +199,29 @@ test('"Available now" offers one slot starting at once, for thirty minutes', asy
   assert.equal((await doctor.user.get('/me/availability')).availableNow, true);
   await passTime(20 * MINUTE);
   await assert.rejects(holdNow(patient, doctor), { code: 'doctor_not_available' });
+});
+
+test('the slots that made way for an instant call come back if it is given up', async () => {
+  const { patient, doctor } = await makeTelePair(world);
+  const today = indiaDate(clock.now());
+  clock.set(indiaInstant(today, 18 * 60 - 5));
+  const owner = { ownerType: 'doctor', ownerId: doctor.id };
+  const evening = {
+    weekday: weekdayOf(today),
+    fromMinute: 18 * 60,
+    toMinute: 19 * 60,
+    minutes: 20,
+    mode: 'video',
+  };
+  await world.database.transaction(tx => replaceHours(tx, owner, [evening], clock.now()));
+  await doctor.user.put('/me/availability', { available: true });
+  const first = { ...owner, start: indiaInstant(today, 18 * 60) };
+  const isListed = async () => (await patient.get(`/doctors/${doctor.id}`)).availableNow;
+
+  const { id } = await holdNow(patient, doctor);
+  assert.deepEqual([await isOffered(patient, first), await isListed()], [false, false]);
+  await patient.delete(`/holds/${id}`);
+  assert.deepEqual([await isOffered(patient, first), await isListed()], [true, true]);
 });
 
 test('"Consult now" can be cancelled for a refund once the doctor is ten minutes late', async () => {

@@ -18,7 +18,7 @@ import { uploadRoute } from '../http/uploadRoute.js';
 import { addRecord } from '../operations/records/addRecord.js';
 import { editRecord, removeRecord } from '../operations/records/changeRecord.js';
 import { findRecordFor, listChanges, listRecords } from '../queries/records.js';
-import { record, recordLabels } from './shapes/record.js';
+import { keptRecord, record, recordLabels } from './shapes/record.js';
 
 export const routes = [
   uploadRoute({
@@ -47,7 +47,7 @@ export const routes = [
     roles: ['patient'],
     query: input({}, { since: { ...whole(0, Number.MAX_SAFE_INTEGER), default: 0 } }),
     response: output({
-      items: arrayOf(record),
+      items: arrayOf(keptRecord),
       revision: integer,
       total: integer,
       hasMore: boolean,

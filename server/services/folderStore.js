@@ -1,6 +1,11 @@
-import { mkdirSync } from 'node:fs';
-import { access, mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { createReadStream, mkdirSync } from 'node:fs';
+import { access, constants, mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+
+/** Opens the file only once it is read, so that a download which never starts holds nothing. */
+async function* contentAt(path) {
+  yield* createReadStream(path);
+}
 
 /** Files in a folder, spread over subfolders by the first two characters of their names. */
 export const createFolderStore = ({ filesDir }) => {
@@ -18,7 +23,11 @@ export const createFolderStore = ({ filesDir }) => {
       await mkdir(dirname(path), { recursive: true });
       await writeFile(path, content, { mode: 0o600, flush: true });
     },
-    get: async name => (await open(await pathOf(name))).createReadStream(),
+    get: async name => {
+      const path = await pathOf(name);
+      await access(path, constants.R_OK);
+      return contentAt(path);
+    },
     remove: async name => rm(await pathOf(name), { force: true }),
   };
 };

@@ -11,14 +11,15 @@ import {
   uploadRetried,
   uploadSent,
 } from '../reducers/uploads';
-import { selectUploads } from '../selectors/records';
+import { selectRecordsById, selectUploads } from '../selectors/records';
 import { isTimeToSync } from './moments';
+import { keptFolderOf, pathIn } from './recordPaths';
 
 const RETRY_WAIT = { first: 10 * SECOND, longest: 10 * MINUTE };
 
-const mayPass = problem => problem?.status >= 500 || [401, 429].includes(problem?.status);
+const mayPass = problem => problem?.status >= 500 || [401, 408, 429].includes(problem?.status);
 
-const send = async (upload, signal, { dispatch, extra: { services, flush } }) => {
+const send = async (upload, signal, { dispatch, getState, extra: { services, flush } }) => {
   const { id, path, fields } = upload;
   const file = { ...upload, uri: await services.files.find(path) };
   if (!file.uri) return dispatch(uploadFailed({ id, problem: { code: 'file_unreadable' } }));
@@ -32,6 +33,10 @@ const send = async (upload, signal, { dispatch, extra: { services, flush } }) =>
   dispatch(uploadSent({ id, record: data }));
   // In this order, so that a restart never finds an entry without its file.
   await flush();
+
+  // The file becomes the record's offline copy, unless its user has just left.
+  const keptPath = pathIn(keptFolderOf(data.id), 'original', data.mime);
+  if (selectRecordsById(getState()).has(data.id)) await services.files.keep(file.uri, keptPath);
   return services.files.remove(path);
 };
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { dotted } from '../utilities/dotted';
 import { sizeLabel } from '../utilities/recordLabels';
 import { Button } from './Button';
 import { cardStyles } from './Card';
+import { ConfirmSheet } from './ConfirmSheet';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
@@ -45,6 +47,7 @@ const Upload = ({ upload, onRetry, onRemove }) => {
   const { t } = useTranslation('records');
   const format = useFormat();
   const { fields, sizeBytes, progress, problem } = upload;
+  const [isAsking, setIsAsking] = useState(false);
   const state = stateOf(problem);
   const { icon, ink, fill } = STATES[state];
 
@@ -69,11 +72,21 @@ const Upload = ({ upload, onRetry, onRemove }) => {
           icon="close"
           label={t('queue.remove', { title: fields.title })}
           style={styles.remove}
-          onPress={() => onRemove(upload)}
+          onPress={() => setIsAsking(true)}
         />
       </Inline>
       {state === 'sending' && <UploadProgress progress={progress} />}
       {state === 'failed' && <Meta color="ink">{format.problem(problem)}</Meta>}
+      {isAsking && (
+        <ConfirmSheet
+          isDestructive
+          title={t('queue.removeTitle')}
+          text={t('queue.removeText', { title: fields.title })}
+          confirmLabel={t('common:remove')}
+          onConfirm={() => onRemove(upload)}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
     </Stack>
   );
 };

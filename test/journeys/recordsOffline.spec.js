@@ -61,6 +61,7 @@ test('an upload outlasts a restart and a lost reply, and makes one record', asyn
   await uploadPaper(meera, 'Mistake.pdf');
   await meera.sees('Upload failed');
   await meera.tap('Remove Mistake');
+  await meera.tap('Remove');
 
   await meera.page.unrouteAll();
   const loseReply = ({ method, socket }, reply) => {
@@ -75,9 +76,14 @@ test('an upload outlasts a restart and a lost reply, and makes one record', asyn
 
   world.server.server.off('request', loseReply);
   await meera.tap('Retry');
-  await expect.poll(() => storedOnPhone(meera, 'files')).toEqual([]);
-  await meera.doesNotSee('Upload failed');
+  await meera.doesNotSee('1 to send');
   expect(await titlesOf(world, patient)).toEqual(['ECG', 'Tablets']);
+
+  await meera.setOffline(true);
+  await restartInRecords(meera);
+  await meera.tap(/^ECG/);
+  await meera.sees('Works offline');
+  expect(await storedOnPhone(meera, 'files')).toHaveLength(1);
 });
 
 test('after a 401, the next person sees and sends nothing of the last, whose upload waits for them', async ({

@@ -34,15 +34,20 @@ export const recordPatient = output({
 
 export const shareSummary = { id, doctorId: id, doctorName: string, expiresAt: instant };
 
+/** As much as its owner's phone keeps of a record. */
+export const keptRecord = output({
+  ...recordSummary,
+  senderName: nullable(string),
+  revision: integer,
+  shares: arrayOf(output(shareSummary)),
+});
+
 /** The owner gets its live `shares`, and staff get its `patient`. */
 export const record = output({
-  ...recordSummary,
+  ...keptRecord.properties,
   ownerId: id,
   fileKey: string,
   appointmentId: nullable(id),
-  senderName: nullable(string),
-  revision: integer,
   createdAt: instant,
-  shares: arrayOf(output(shareSummary)),
   patient: recordPatient,
 });

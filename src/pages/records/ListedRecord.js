@@ -32,7 +32,10 @@ export const ListedRecord = memo(({ record, members, now, opensMonth, closesMont
           <Note
             icon="share"
             color="info"
-            text={t('sharedWith', { count: ends.length, date: format.dayMonth(Math.max(...ends)) })}
+            text={t('sharedWith', {
+              count: ends.length,
+              date: format.dayMonth(Math.max(...ends)).replace(' ', '\u00a0'),
+            })}
           />
         )}
       </RecordRow>

@@ -12,7 +12,7 @@ import { AppFrame } from '../../widgets/AppFrame';
 import { Card } from '../../widgets/Card';
 import { EmptyState } from '../../widgets/EmptyState';
 import { InitialsLeaf } from '../../widgets/Leaf';
-import { PagedList } from '../../widgets/PagedList';
+import { PagedList, useItems } from '../../widgets/PagedList';
 import { Row } from '../../widgets/Row';
 import { SearchField } from '../../widgets/SearchField';
 import { Text } from '../../widgets/Text';
@@ -29,6 +29,10 @@ export const SharePage = ({ navigation, route }) => {
   const q = useSettled(search.trim());
   const doctors = useDoctorsInfiniteQuery({ q });
   const { data: own = [] } = useFamilyDoctorsQuery();
+  const hasOwn = q === '' && own.length > 0;
+  const others = useItems(doctors)?.filter(
+    ({ id }) => !hasOwn || own.every(each => each.id !== id)
+  );
 
   const rowOf = doctor => (
     <Row
@@ -39,14 +43,16 @@ export const SharePage = ({ navigation, route }) => {
       onPress={() => setChosen(doctor)}
     />
   );
-  const ownDoctors = q === '' && own.length > 0 && (
+  const ownDoctors = hasOwn && (
     <>
       <Card isList title={t('own')}>
         {own.map(rowOf)}
       </Card>
-      <Text variant="h4" role="heading" aria-level={2}>
-        {t('others')}
-      </Text>
+      {others?.length > 0 && (
+        <Text variant="h4" role="heading" aria-level={2}>
+          {t('others')}
+        </Text>
+      )}
     </>
   );
 
@@ -58,9 +64,10 @@ export const SharePage = ({ navigation, route }) => {
     >
       <PagedList
         query={doctors}
+        data={others}
         header={ownDoctors}
         renderItem={doctor => <Card isList>{rowOf(doctor)}</Card>}
-        empty={<EmptyState icon="doctor" title={t('none')} text={t('noneText')} />}
+        empty={hasOwn ? null : <EmptyState icon="doctor" title={t('none')} text={t('noneText')} />}
       />
       {chosen && record && (
         <ShareSheet

@@ -1,5 +1,7 @@
 import { makePatient, newPhone } from '../support/make.js';
 import { makeHospital, makeVisit } from '../support/makeAppointments.js';
+import { makeMedicine } from '../support/makeCatalogue.js';
+import { makeShop } from '../support/makeOrders.js';
 import { makeRecord, pdfSaying } from '../support/makeRecords.js';
 import { HEIC, sidewaysJpeg } from '../support/pictures.js';
 import { expect, test } from './support/journey.js';
@@ -119,11 +121,12 @@ test('a father is added, his papers are kept, corrected and sent, and all go wit
   expect(await storedOnPhone(meera, 'files')).toEqual([]);
 });
 
-test('the app lock guards Records, closes when the app is left, and stays on without biometrics', async ({
+test('the app lock guards Records and checkout, closes when the app is left, and stays on without biometrics', async ({
   open,
   world,
 }) => {
-  const patient = await makePatient(world);
+  const { patient, pharmacy } = await makeShop(world);
+  await makeMedicine(world, { name: 'Telmora 40', sale: 'prescription', stockedBy: [pharmacy] });
   await makeRecord(world, patient, { title: 'Thyroid' });
   const meera = await open(patient);
   await meera.openTab('Settings');
@@ -146,6 +149,14 @@ test('the app lock guards Records, closes when the app is left, and stays on wit
   await meera.sees('Who opened it');
 
   await meera.restart();
-  await meera.openTab('Records');
+  await meera.tap(/^Medicines/);
+  await meera.type('Search by brand or salt', 'telmora');
+  for (const step of ['Add Telmora 40', 'View cart', 'Checkout', /^Prescription/, 'Fail']) {
+    await meera.tap(step);
+  }
   await meera.sees('Records are locked');
+  await meera.doesNotSee('Thyroid');
+  await meera.tap('Unlock');
+  await meera.tap('Pass');
+  await meera.sees('Thyroid');
 });

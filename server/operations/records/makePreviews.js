@@ -1,10 +1,13 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
 import sharp from 'sharp';
 
 import { MAX_FILE_BYTES } from '../../../rules/records.js';
 
+const HEIC_TO_JPEG = fileURLToPath(new URL('heicToJpeg.js', import.meta.url));
+const HEIC_TIMEOUT_MS = 45_000;
 const THUMBNAIL_SIDE = 240;
 // A progressive picture is decoded whole, where any other is decoded a few lines at a time.
 const MOST_PROGRESSIVE_PIXELS = 13_000_000;
@@ -12,9 +15,11 @@ const MOST_PROGRESSIVE_PIXELS = 13_000_000;
 sharp.cache(false);
 
 const jpegOfHeic = async heic => {
-  const worker = new Worker(new URL('heicWorker.js', import.meta.url), { workerData: heic });
-  const [jpeg] = await once(worker, 'message').finally(() => worker.terminate());
-  return jpeg;
+  const limits = { encoding: 'buffer', maxBuffer: MAX_FILE_BYTES, timeout: HEIC_TIMEOUT_MS };
+  const running = promisify(execFile)(process.execPath, [HEIC_TO_JPEG], limits);
+  // If the program ends before it has read everything, its exit says why.
+  running.child.stdin.on('error', () => {}).end(heic);
+  return (await running).stdout;
 };
 
 const thumbnailOf = async picture => {
@@ -34,7 +39,7 @@ let workspace;
 let lastTurn = Promise.resolve();
 
 const previewsOf = async (content, mime) => {
-  workspace ??= Buffer.from(new SharedArrayBuffer(MAX_FILE_BYTES));
+  workspace ??= Buffer.alloc(MAX_FILE_BYTES);
   let length = 0;
   for await (const chunk of content) length += chunk.copy(workspace, length);
 

@@ -6,6 +6,7 @@ import { useFileSources } from '../../hooks/useFileSources';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUser } from '../../hooks/useUser';
 import { SCREENS } from '../../screenNames';
+import { typeFromTitle } from '../../utilities/recordLabels';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
@@ -24,10 +25,14 @@ import { useDocumentDraft } from './useDocumentDraft';
 export const AttachPage = ({ navigation, route: { params } }) => {
   const { t } = useTranslation('records');
   const { file, type, progress, problem, change, send } = useDocumentDraft(params);
-  const sources = useFileSources({ onFiles: ([picked]) => change({ file: picked }) });
   const guard = useLeaveGuard(Boolean(file));
   const name = useAppointmentQuery(params.appointmentId).data?.member?.name;
-  const types = typesSentBy(useUser().role).map(value => ({ value, label: t(`type.${value}`) }));
+  const allowed = typesSentBy(useUser().role);
+  const types = allowed.map(value => ({ value, label: t(`type.${value}`) }));
+  const typeOf = ({ title }) => allowed.find(each => each === typeFromTitle(title)) ?? type;
+  const sources = useFileSources({
+    onFiles: ([picked]) => change({ file: picked, type: typeOf(picked) }),
+  });
 
   const footer = file && (
     <>

@@ -17,13 +17,15 @@ for (const [size, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }))
     };
   };
 
-  tour(`a hospital's desk on a ${size}`, async ({ open }) => {
+  tour(`a hospital's desk on a ${size}`, async ({ open, world }) => {
     const kiran = await consoleOf(open, TEST_LOGINS.hospital);
     await kiran.tap(/Booked/);
     await kiran.shoot('desk-new');
     await kiran.tap('Reject');
     await kiran.shoot('desk-reject');
-    await kiran.tap('Go back');
+    await kiran.tap('Doctor is not available');
+    await kiran.tap('Reject booking');
+    await kiran.sees('By the desk · Doctor is not available');
     await kiran.tapOnPhone('Close');
 
     await kiran.tap('Upcoming');
@@ -33,6 +35,12 @@ for (const [size, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }))
     await kiran.tap('Mark completed');
     await kiran.shoot('desk-complete');
     await kiran.tap('Go back');
+    world.clock.set('2027-01-08T11:00+05:30');
+    await kiran.returnToApp();
+    await kiran.tap('No-show');
+    await kiran.shoot('desk-no-show');
+    await kiran.tap('Mark no-show');
+    await kiran.doesNotSee('Mark completed');
     await kiran.tapOnPhone('Close');
     await kiran.type("Patient's name", 'Nobody');
     await kiran.sees('Nothing matches');
@@ -69,6 +77,10 @@ for (const [size, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }))
     await kiran.tap('Cancel and save');
     await kiran.sees('1 day');
     await kiran.shoot('schedule-leave');
+    await kiran.tap('Remove leave: Fri 8 Jan');
+    await kiran.shoot('schedule-remove-leave');
+    await kiran.tap('Remove leave');
+    await kiran.sees('No leave planned');
 
     await kiran.tapOnPhone('Weekly hours');
     await kiran.tap('Change hours');

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../localization/useFormat';
+import { dotted } from '../../utilities/dotted';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
 import { Meta, Text } from '../../widgets/Text';
 import { TwoLines } from '../../widgets/TwoLines';
@@ -21,11 +22,13 @@ export const useBookingColumns = now => {
     },
     {
       title: t('columns.patient'),
-      cell: ({ member, doctor, labTest, start }) => (
+      cell: ({ member, doctor, labTest, start, kind, mode }) => (
         <>
           <Text bold>{member?.name ?? t('formerPatient')}</Text>
           {!isTablet && <Meta color="ink">{format.moment(start, now)}</Meta>}
-          <Meta>{(doctor ?? labTest).name}</Meta>
+          <Meta>
+            {dotted((doctor ?? labTest).name, kind === 'tele' && t(`appointments:modes.${mode}`))}
+          </Meta>
         </>
       ),
     },

@@ -1,4 +1,6 @@
 import { TEST_LOGINS } from '../../dev/demo/testLogins.js';
+import { MINUTE } from '../../rules/time.js';
+import { updateAppointment } from '../../server/queries/appointments.js';
 import { makeHospital } from '../support/makeAppointments.js';
 import { makeTeleconsult } from '../support/makeTeleconsults.js';
 import { capture } from './support/capture.js';
@@ -50,4 +52,20 @@ tour('a teleconsult, its refund and an empty Bookings tab', async ({ open, world
   await meera.tap('Back');
   await meera.sees('No upcoming appointments');
   await capture(meera, 'bookings-empty');
+});
+
+tour('an "Available now" call whose doctor does not come', async ({ open, world }) => {
+  const cast = await makeHospital(world, { teleFeePaise: 45000 });
+  const { id } = await makeTeleconsult(world, cast, { inMinutes: 1 });
+  await updateAppointment(world.database, id, { instant: true });
+  const meera = await open(cast.patient);
+  await meera.tap(/for Meera/);
+  await meera.sees('if the doctor has not joined in 10 minutes');
+
+  world.clock.advance(11 * MINUTE);
+  await meera.returnToApp();
+  await meera.tap('Cancel call');
+  await capture(meera, 'appointment-call-cancel');
+  await meera.tap('Yes, cancel');
+  await meera.sees(/^Refund (requested|processed)/);
 });

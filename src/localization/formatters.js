@@ -4,10 +4,11 @@ import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
 
 import { describeProblem } from '../../rules/Problem';
-import { addDays, ageAt, indiaDate, indiaInstant } from '../../rules/time';
+import { addDays, ageAt, DAY, indiaDate, indiaInstant, msUntil } from '../../rules/time';
 import { formatRupees } from './formatRupees';
 
 const LOCALES = { en: enUS, hi };
+const YEARLESS_SPAN = 180 * DAY;
 const NEARBY_DAYS = { yesterday: -1, today: 0, tomorrow: 1 };
 
 /** Values in a language's words. Every `when` is an instant or a plain date, shown in India time. */
@@ -19,10 +20,12 @@ export const formattersFor = (i18n, language = i18n.language) => {
   const dayMonth = t('patterns.dayMonth');
   const time = as(t('patterns.time'));
   const day = as(`EEE ${dayMonth}`);
+  const date = as(`${dayMonth} yyyy`);
   const relativeDay = (when, now) => {
     const isThatDay = name => addDays(indiaDate(now), NEARBY_DAYS[name]) === indiaDate(when);
     const name = Object.keys(NEARBY_DAYS).find(isThatDay);
-    return name ? t(name) : day(when);
+    if (name) return t(name);
+    return msUntil(when, now) < -YEARLESS_SPAN ? date(when) : day(when);
   };
   const memberName = ({ name }) => name ?? t('relations.self');
 
@@ -40,9 +43,9 @@ export const formattersFor = (i18n, language = i18n.language) => {
     monthName: as('MMMM'),
     monthInitial: as('MMMMM'),
     dayMonth: as(dayMonth),
-    date: as(`${dayMonth} yyyy`),
+    date,
     monthYear: as('MMMM yyyy'),
-    /** Tomorrow, or Fri 8 Jan */
+    /** Tomorrow, Fri 8 Jan or, when long past, 8 Jan 2026 */
     relativeDay,
     /** Tomorrow, 10:30 am */
     moment: (when, now) => `${relativeDay(when, now)}, ${time(when)}`,

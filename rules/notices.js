@@ -12,6 +12,7 @@ export const NOTICE_KINDS = {
   order_delivered: kind('orders'),
   order_rejected: kind('orders', 'sms'),
   order_cancelled: kind('orders', 'sms'),
+  order_unpaid: kind('orders'),
   refill_due: kind('refills', 'sms'),
   // { amountPaise, orderId?, appointmentId? }
   refund_requested: kind('money'),

@@ -16,7 +16,7 @@ export const SMS_TEMPLATES = {
   },
   order_rejected: {
     en: 'The pharmacy could not take your Kushal order {order}. Your money is being refunded.',
-    hi: 'दवा की दुकान आपका कुशल ऑर्डर {order} नहीं ले सकी। आपके पैसे लौटाए जा रहे हैं।',
+    hi: 'फ़ार्मेसी आपका कुशल ऑर्डर {order} नहीं ले सकी। आपके पैसे लौटाए जा रहे हैं।',
   },
   order_cancelled: {
     en: 'Your Kushal order {order} is cancelled. Anything you paid is being refunded.',

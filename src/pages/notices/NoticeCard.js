@@ -18,7 +18,7 @@ const TOPIC_LOOKS = {
   reminders: { icon: 'clock', tone: 'warn' },
   documents: { icon: 'report', tone: 'info' },
 };
-const SETBACK = /_(rejected|cancelled|failed|late|reversed)$/;
+const SETBACK = /_(rejected|cancelled|unpaid|failed|late|reversed)$/;
 
 export const NoticeCard = ({ notice: { kind, details, createdAt }, now, isNew, onPress }) => {
   const { t } = useTranslation('notices');

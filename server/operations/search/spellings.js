@@ -10,6 +10,8 @@ export const spanOf = (words, start, within = { from: 0, to: words.length }) => 
   return { from, to, isWhole: words[from] === start };
 };
 
+const isSameAs = a => b => a.from === b.from && a.to === b.to && a.isWhole === b.isWhole;
+
 /** The spans that `typed` would begin with one letter removed, swapped, replaced or added. */
 export const spansOneTypoFrom = (words, typed) => {
   const spans = [];
@@ -33,5 +35,8 @@ export const spansOneTypoFrom = (words, typed) => {
     }
     within = spanOf(words, typed.slice(0, at + 1), within);
   }
-  return spans.filter(Boolean);
+
+  // Several edits lead to one span, or back to `typed`, whose span `within` now is.
+  const isNew = span => span && !(within && span.from >= within.from && span.to <= within.to);
+  return spans.filter(isNew).filter((span, at, all) => all.findIndex(isSameAs(span)) === at);
 };

@@ -9,7 +9,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
-import { CityPrompt } from '../../widgets/CitySheet';
+import { CityPage } from '../../widgets/CityPage';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet';
 import { EmptyState } from '../../widgets/EmptyState';
 import { IconButton } from '../../widgets/IconButton';
@@ -74,12 +74,7 @@ export const AddressesPage = () => {
   const [isAdding, setIsAdding] = useState(false);
   const close = () => setIsAdding(false);
 
-  if (!cityChoice.cityId)
-    return (
-      <AppFrame title={t('title')}>
-        <CityPrompt choice={cityChoice} />
-      </AppFrame>
-    );
+  if (!cityChoice.cityId) return <CityPage title={t('title')} choice={cityChoice} />;
 
   return (
     <AppFrame

@@ -6,7 +6,8 @@ import { useCityChoice } from '../../hooks/useCityChoice';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
-import { CityPrompt, CitySheet } from '../../widgets/CitySheet';
+import { CityPage } from '../../widgets/CityPage';
+import { CitySheet } from '../../widgets/CitySheet';
 import { EmptyState } from '../../widgets/EmptyState';
 import { QueryProblem } from '../../widgets/Loaded';
 import { Callout } from '../../widgets/Note';
@@ -18,20 +19,22 @@ import { LeftOver } from './LeftOver';
 
 const STEPS = ['cart', 'review', 'pay'];
 
-const EmptyCart = () => {
+const EmptyCart = ({ title }) => {
   const { t } = useTranslation('medicines', { keyPrefix: 'cart' });
   const navigation = useNavigation();
   const hint = t('emptyHint', { regular: REGULAR_DISCOUNT_PCT, monthly: MONTHLY_DISCOUNT_PCT });
   return (
-    <PageScroll>
-      <EmptyState icon="cart" title={t('empty')} text={hint}>
-        <Button
-          kind="filled"
-          label={t('find')}
-          onPress={() => navigation.popTo(SCREENS.medicines)}
-        />
-      </EmptyState>
-    </PageScroll>
+    <AppFrame title={title}>
+      <PageScroll>
+        <EmptyState icon="cart" title={t('empty')} text={hint}>
+          <Button
+            kind="filled"
+            label={t('find')}
+            onPress={() => navigation.popTo(SCREENS.medicines)}
+          />
+        </EmptyState>
+      </PageScroll>
+    </AppFrame>
   );
 };
 
@@ -41,13 +44,8 @@ export const CartFrame = ({ title, step, priced, footer, children }) => {
   const cityChoice = useCityChoice();
   const { lines, query, prices, quote } = priced;
 
-  if (lines.length === 0 || !cityChoice.cityId) {
-    return (
-      <AppFrame title={title}>
-        {lines.length === 0 ? <EmptyCart /> : <CityPrompt choice={cityChoice} />}
-      </AppFrame>
-    );
-  }
+  if (!cityChoice.cityId) return <CityPage title={title} choice={cityChoice} />;
+  if (lines.length === 0) return <EmptyCart title={title} />;
 
   const trail = (
     <StepTrail

@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import { makePatient, newPhone } from '../support/make.js';
 import { makeHospital, makeVisit } from '../support/makeAppointments.js';
 import { makeMedicine } from '../support/makeCatalogue.js';
@@ -29,9 +31,9 @@ test('acceptance check 8: a 25 MB PDF gives "File over 20 MB", and no record', a
   const patient = await makePatient(world);
   const meera = await open(patient);
   await meera.openTab('Records');
-  await meera.pickFiles('File', [
-    picked('Scan.pdf', Buffer.concat([pdfSaying('Long')], 25 * 1024 * 1024)),
-  ]);
+  const path = test.info().outputPath('Scan.pdf');
+  await writeFile(path, Buffer.concat([pdfSaying('Long')], 25 * 1024 * 1024));
+  await meera.pickFiles('File', path);
 
   await meera.sees('File over 20 MB');
   await meera.sees('Upload your first record');

@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo } from 'react';
+import { startTransition, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { useUploadQueue } from '../../hooks/useRecords';
+import { useSettled } from '../../hooks/useSettled';
 import { findRecords } from '../../utilities/findRecords';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
@@ -16,19 +17,27 @@ import { ListedRecord } from './ListedRecord';
 
 const monthOf = record => record?.date.slice(0, 7);
 
-const ListTop = ({ query, filter }) => {
+/** Holds what is typed until it settles, so that a keystroke redraws only the field. */
+const TitleSearch = ({ filter }) => {
   const { t } = useTranslation('records');
+  const [text, setText] = useState(filter.search);
+  const search = useSettled(text);
+  const onSettled = useEffectEvent(filter.set);
+
+  useEffect(() => {
+    startTransition(() => onSettled({ search }));
+  }, [search]);
+
+  return <SearchField label={t('search')} value={text} onChange={setText} />;
+};
+
+const ListTop = ({ query, filter }) => {
+  const queue = useUploadQueue();
   return (
     <Stack gap="medium">
       <QueryProblem query={query} />
-      <UploadQueue {...useUploadQueue()} />
-      {query.data?.length > 0 && (
-        <SearchField
-          label={t('search')}
-          value={filter.search}
-          onChange={search => filter.set({ search })}
-        />
-      )}
+      <UploadQueue {...queue} />
+      {query.data?.length > 0 && <TitleSearch key={filter.clearings} filter={filter} />}
     </Stack>
   );
 };
@@ -37,8 +46,7 @@ const ListTop = ({ query, filter }) => {
 export const RecordList = ({ query, members, filter, onOpen }) => {
   const { t } = useTranslation('records', { keyPrefix: 'noMatch' });
   const now = useNow();
-  const { memberId, type } = filter;
-  const search = useDeferredValue(filter.search);
+  const { memberId, type, search } = filter;
   const records = useMemo(
     () => findRecords(query.data ?? [], { memberId, type, search }),
     [query.data, memberId, type, search]

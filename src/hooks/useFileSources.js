@@ -9,7 +9,7 @@ import { titleFromFileName } from '../utilities/recordLabels';
  * The camera and the two pickers, for `<FileSources sources={…} />`. Files of the wrong size or type
  * are explained there; the rest go to `onFiles(files, refused)` as `{ id, uri, name, title, mime, sizeBytes }`.
  */
-export const useFileSources = ({ multiple = false, onFiles }) => {
+export const useFileSources = ({ multiple = false, hasCamera = true, onFiles }) => {
   const { device, files, pickers, views } = useServices();
   const [isCapturing, setIsCapturing] = useState(false);
   const [outcome, setOutcome] = useState({});
@@ -35,6 +35,7 @@ export const useFileSources = ({ multiple = false, onFiles }) => {
 
   return {
     ...outcome,
+    hasCamera,
     isCapturing,
     Camera: views.Camera,
     clear: () => setOutcome({}),

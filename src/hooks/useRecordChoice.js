@@ -15,7 +15,7 @@ import { useRecords, useThumbnailLoader, useUploadQueue } from './useRecords';
  * Picks one of a member's records, of one `type` if given, or uploads one in place, behind the app
  * lock. Render `<RecordSheet choice={choice} />` and call `open()`.
  */
-export const useRecordChoice = ({ memberId, type, onChoose }) => {
+export const useRecordChoice = ({ memberId, type, hasCamera, onChoose }) => {
   const dispatch = useDispatch();
   const now = useNow();
   const queue = useUploadQueue();
@@ -24,6 +24,7 @@ export const useRecordChoice = ({ memberId, type, onChoose }) => {
   const filter = { memberId, type };
 
   const sources = useFileSources({
+    hasCamera,
     onFiles: async ([file]) => {
       const fields = { memberId, type: type ?? 'other', date: indiaDate(now) };
       setUploadId(file.id);

@@ -31,12 +31,14 @@ export const FileSources = ({ sources, isSecondary }) => {
   return (
     <Stack gap="medium">
       <Trouble sources={sources} />
-      <Button
-        kind={isSecondary ? 'outlined' : 'filled'}
-        icon="camera"
-        label={t('camera')}
-        onPress={sources.onCamera}
-      />
+      {sources.hasCamera && (
+        <Button
+          kind={isSecondary ? 'outlined' : 'filled'}
+          icon="camera"
+          label={t('camera')}
+          onPress={sources.onCamera}
+        />
+      )}
       <Inline gap="medium" align="stretch">
         <Stack grow>
           <Button icon="gallery" label={t('gallery')} onPress={sources.onPhotos} />

@@ -22,9 +22,11 @@ const SCALES = {
   bodyfat: ({ sex }) => FAT_SCALES[sex],
 };
 
-/** By the age that went into the formula or else, since BMI takes none, by the birth date. */
-export const isForChild = ({ inputs, createdAt }, member) =>
-  (inputs.age ?? (member?.dob ? ageAt(member.dob, createdAt) : ADULT_AGE)) < ADULT_AGE;
+/** By the age that went into the formula or, since BMI takes none, the birth date, or the relation. */
+export const isForChild = ({ inputs, createdAt }, { dob, relation } = {}) => {
+  const age = inputs.age ?? (dob ? ageAt(dob, createdAt) : null);
+  return age === null ? relation === 'child' : age < ADULT_AGE;
+};
 
 /** The scale that judges a metric, if any does. None judges a child. */
 export const scaleFor = (metric, member) =>

@@ -1,3 +1,5 @@
+import { CODE } from '../../rules/accounts.js';
+import { MINUTE } from '../../rules/time.js';
 import { smsText } from '../localization/smsTemplates.js';
 
 const TIMEOUT_MS = 4000;
@@ -17,6 +19,8 @@ export const createKannelSms = ({ smsUrl, smsUsername, smsPassword, smsSender, s
         'x-kannel-from': smsSender,
         'x-kannel-to': to,
         'x-kannel-coding': /^[ -~]*$/.test(text) ? CODING.plain : CODING.unicode,
+        // A phone that was switched off must not get a code that no longer works.
+        ...(details.code && { 'x-kannel-validity': CODE.lifetime / MINUTE }),
         ...(metaData && { 'x-kannel-meta-data': metaData }),
       },
       body: text,

@@ -35,7 +35,7 @@ const Sources = ({ weather: { date, tempSource, tempAt, aqiSource, aqiAt }, now 
 /** The head of a weather card: temperature and sky, air quality, and where the figures come from. */
 export const WeatherNow = ({ weather, now }) => {
   const { t, sky } = useWeatherWords();
-  const { tempC, aqi, condition } = weather;
+  const { tempC, aqi, aqiSource, condition } = weather;
 
   return (
     <Stack gap="tiny" style={styles.head}>
@@ -50,7 +50,9 @@ export const WeatherNow = ({ weather, now }) => {
           <Meta>{sky(condition)}</Meta>
         </Stack>
         <Stack align="flex-end" style={styles.air}>
-          <Meta variant="caption">{t('airQuality')}</Meta>
+          <Meta variant="caption">
+            {t(aqiSource === 'typical' ? 'typicalAirQuality' : 'airQuality')}
+          </Meta>
           {aqi === null ? <Meta bold>{t('noData')}</Meta> : <AqiTag aqi={aqi} />}
         </Stack>
       </Inline>

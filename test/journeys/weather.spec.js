@@ -28,7 +28,7 @@ test('the card follows the phone until a city is picked', async ({ open, world }
   await meera.tap('Bengaluru, change city');
   await meera.tap('Delhi');
   await meera.sees('Very poor');
-  await meera.restart();
+  await meera.returnToApp();
   await meera.sees('Very poor');
   expect((await patient.get('/me')).cityId).toBe('del');
 });

@@ -43,12 +43,14 @@ test('BMI is rounded, then classified', () => {
 
 test('a child gets a BMI, and no adult category until 18', () => {
   const inputs = { weightKg: 12.5, heightCm: 90 };
-  const scaleIfBorn = dob => scaleFor({ kind: 'bmi', inputs, createdAt: '2027-01-07' }, { dob });
+  const scaleIfBorn = (dob, relation) =>
+    scaleFor({ kind: 'bmi', inputs, createdAt: '2027-01-07' }, { dob, relation });
   assert.equal(calculate('bmi', inputs), 15.4);
   assert.equal(scaleIfBorn('2024-07-07'), undefined);
   assert.equal(scaleIfBorn('2009-01-08'), undefined);
-  assert.equal(scaleIfBorn('2009-01-07'), BMI_SCALE);
-  assert.equal(scaleIfBorn(null), BMI_SCALE);
+  assert.equal(scaleIfBorn('2009-01-07', 'child'), BMI_SCALE);
+  assert.equal(scaleIfBorn(null, 'self'), BMI_SCALE);
+  assert.equal(scaleIfBorn(null, 'child'), undefined);
 });
 
 test('ideal weight adds nothing at or below five feet', () => {

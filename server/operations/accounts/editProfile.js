@@ -9,8 +9,9 @@ export const editProfile = ({ database }, caller, { locatedCityId, ...changes })
     const user = await lockUser(tx, caller.id);
     const name = changes.name?.trim();
     const wantedCityId = changes.cityId ?? (user.cityPicked ? undefined : locatedCityId);
-    // The operator places staff: a concierge's city decides whose visits they see.
-    if (wantedCityId && user.role !== 'patient') throw new Problem('wrong_role');
+    // The operator names and places staff: patients see the name of whoever opened a record,
+    // and a concierge's city decides whose visits they see.
+    if ((name || wantedCityId) && user.role !== 'patient') throw new Problem('wrong_role');
     await assertKnownCity(tx, wantedCityId);
 
     const cityPicked = user.cityPicked || Boolean(changes.cityId);

@@ -19,6 +19,7 @@ import { Tap } from '../../widgets/Tap';
 import { Text } from '../../widgets/Text';
 import { NextAppointment } from './NextAppointment';
 import { NoticesBell } from './NoticesBell';
+import { PendingDeletion } from './PendingDeletion';
 import { Tiles } from './Tiles';
 import { WeatherCard } from './WeatherCard';
 
@@ -59,6 +60,12 @@ export const HomePage = ({ navigation }) => {
           {user.name ? t('greetingByName', { name: format.firstName(user) }) : t('greeting')}
         </Text>
         <QueryProblem query={{ error, refetch: () => dispatch(refreshEverything()) }} />
+        {user.deletionRequestedAt && (
+          <PendingDeletion
+            requestedAt={user.deletionRequestedAt}
+            onOpen={() => navigation.navigate(SCREENS.deletion)}
+          />
+        )}
         <WeatherCard cityChoice={cityChoice} onOpen={() => navigation.navigate(SCREENS.weather)} />
         <NextAppointment />
         <Tiles onOpen={navigation.navigate} />

@@ -37,6 +37,8 @@ export const NoticesPage = ({ navigation }) => {
   const open = ({ kind, details: { recordId, orderId, appointmentId } }) => {
     const refill = kind === 'refill_due' && repeats?.find(({ id }) => id === orderId);
     if (refill) return orderAgain(refill);
+    if (kind.startsWith('cashback_'))
+      return navigation.popTo(SCREENS.tabs, { screen: SCREENS.wallet });
     if (recordId) return navigation.navigate(SCREENS.record, { recordId });
     if (orderId) return navigation.navigate(SCREENS.order, { orderId });
     if (appointmentId) return navigation.navigate(SCREENS.appointment, { appointmentId });

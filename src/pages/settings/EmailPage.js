@@ -49,13 +49,24 @@ export const EmailPage = () => {
   const { email } = useUser();
   const [sendCode, sending] = useSendEmailCodeMutation();
   const [forgetEmail, forgetting] = useForgetEmailMutation();
+  const [sentTo, setSentTo] = useState(null);
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
   const form = useForm({ typed: '' }, ({ typed }) => ({
     typed: !readEmail(typed) && format.problem({ code: 'bad_email' }),
   }));
 
-  const send = () => form.submit(({ typed }) => sendCode({ email: readEmail(typed) }));
+  const send = () =>
+    form.submit(async ({ typed }) => {
+      const address = readEmail(typed);
+      const { error } = await sendCode({ email: address });
+      // The code that was just sent there still works, if its sheet was closed by mistake.
+      if (error && !(error.code === 'code_too_soon' && address === sentTo)) return;
+      sending.reset();
+      setSentTo(address);
+      setIsEnteringCode(true);
+    });
   const finish = () => {
-    sending.reset();
+    setIsEnteringCode(false);
     form.reset();
   };
 
@@ -84,12 +95,8 @@ export const EmailPage = () => {
         </Card>
         <ProblemCard problem={sending.error ?? forgetting.error} />
       </PageScroll>
-      {sending.isSuccess && (
-        <CodeSheet
-          email={sending.originalArgs.email}
-          onConfirmed={finish}
-          onClose={sending.reset}
-        />
+      {isEnteringCode && (
+        <CodeSheet email={sentTo} onConfirmed={finish} onClose={() => setIsEnteringCode(false)} />
       )}
     </AppFrame>
   );

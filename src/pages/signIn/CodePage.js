@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { CODE } from '../../../rules/accounts';
-import { SECOND } from '../../../rules/time';
 import { useVerifyCodeMutation } from '../../api/account';
 import { signedIn } from '../../api/events';
 import { spacing } from '../../globalStyles';
@@ -18,33 +17,7 @@ import { Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { Text } from '../../widgets/Text';
-import { useCodeRequest } from './useCodeRequest';
-
-const Resend = ({ phone, waitSeconds, onSent }) => {
-  const { t } = useTranslation('signIn');
-  const format = useFormat();
-  const { request, problem } = useCodeRequest();
-  const [wait, setWait] = useState(waitSeconds);
-
-  useEffect(() => {
-    const timer = setInterval(() => setWait(seconds => Math.max(0, seconds - 1)), SECOND);
-    return () => clearInterval(timer);
-  }, []);
-
-  const resend = async () => {
-    setWait((await request(phone)) ?? 0);
-    onSent();
-  };
-
-  if (wait > 0)
-    return <Note icon="waiting" text={t('code.wait', { time: format.duration(wait) })} />;
-  return (
-    <>
-      <ProblemCard problem={problem} />
-      <Button icon="retry" label={t('code.resend')} onPress={resend} />
-    </>
-  );
-};
+import { Resend } from './Resend';
 
 export const CodePage = ({ navigation, route: { params } }) => {
   const { t } = useTranslation('signIn');
@@ -63,6 +36,11 @@ export const CodePage = ({ navigation, route: { params } }) => {
   const type = typed => {
     setCode(typed);
     if (typed.length === CODE.digits && !isLoading) verify(typed);
+  };
+
+  const startOver = () => {
+    reset();
+    setCode('');
   };
 
   return (
@@ -86,7 +64,7 @@ export const CodePage = ({ navigation, route: { params } }) => {
           error={isRefused && format.problem(error)}
           onChange={type}
         />
-        <Resend {...params} onSent={reset} />
+        <Resend {...params} onSent={startOver} />
         {!isRefused && <ProblemCard problem={error} />}
         <Button
           kind="filled"

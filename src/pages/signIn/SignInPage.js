@@ -40,12 +40,12 @@ export const SignInPage = ({ navigation }) => {
             <Inline wrap gap={null} justify="center">
               <Button
                 kind="link"
-                label={t('terms')}
+                label={t('legal:terms.title')}
                 onPress={() => navigation.navigate(SCREENS.terms)}
               />
               <Button
                 kind="link"
-                label={t('privacy')}
+                label={t('legal:privacy.title')}
                 onPress={() => navigation.navigate(SCREENS.privacy)}
               />
             </Inline>

@@ -5,6 +5,7 @@ import { colors, spacing } from '../../globalStyles';
 import { Art } from '../../widgets/Art';
 import { Inline, Stack } from '../../widgets/Layout';
 import { Text } from '../../widgets/Text';
+import { OtherLanguages } from './OtherLanguages';
 
 /** The name and the family above the sign-in form. The drawing gives way on a short phone. */
 export const Welcome = () => {
@@ -13,6 +14,9 @@ export const Welcome = () => {
 
   return (
     <Stack align="center" justify="flex-end" style={styles.welcome}>
+      <Inline style={styles.languages}>
+        <OtherLanguages />
+      </Inline>
       <Stack gap="small" align="center" justify="center" style={styles.brand}>
         <Inline gap="medium">
           <Art name="logo" width={52} />
@@ -22,12 +26,13 @@ export const Welcome = () => {
           {t('tagline')}
         </Text>
       </Stack>
-      <Art name="family" width={Math.min(width, height < 760 ? 240 : 390)} />
+      <Art name="family" width={Math.min(width, height < 760 ? 200 : 350)} />
     </Stack>
   );
 };
 
 const styles = StyleSheet.create({
   welcome: { flexGrow: 1, backgroundColor: colors.strip },
-  brand: { flexGrow: 1, padding: spacing.large, paddingTop: spacing.huge },
+  languages: { alignSelf: 'flex-end', marginRight: spacing.tiny },
+  brand: { flexGrow: 1, padding: spacing.large, paddingTop: 0 },
 });

@@ -128,6 +128,7 @@ test('location sets the city until the user picks one, and staff cannot move the
 
   const concierge = await makeConcierge(world, { cityId: located.id });
   await assert.rejects(concierge.patch('/me', { cityId: picked.id }), { status: 403 });
+  await assert.rejects(concierge.patch('/me', { name: 'Dr Someone Else' }), { status: 403 });
 });
 
 test('a family keeps exactly one self, who shares the account’s name', async () => {

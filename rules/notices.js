@@ -26,6 +26,8 @@ export const NOTICE_KINDS = {
   appointment_confirmed: kind('bookings'),
   appointment_cancelled: kind('bookings', 'sms'),
   appointment_reminder: kind('reminders', 'sms'),
+  // Also sent to a doctor, who gets only the SMS.
+  call_ready: kind('reminders', 'sms'),
   // { recordId, appointmentId, type }
   document_received: kind('documents'),
 };

@@ -14,6 +14,10 @@ export const SMS_TEMPLATES = {
     en: 'Your Kushal appointment on {when} is cancelled. You can pick another time in the app.',
     hi: '{when} का आपका कुशल अपॉइंटमेंट रद्द हो गया है। ऐप में दूसरा समय चुन सकते हैं।',
   },
+  call_ready: {
+    en: 'Your Kushal teleconsult is ready. Open the app and tap Join call.',
+    hi: 'आपका कुशल टेली-परामर्श तैयार है। ऐप खोलकर कॉल से जुड़ें।',
+  },
   order_rejected: {
     en: 'The pharmacy could not take your Kushal order {order}. Your money is being refunded.',
     hi: 'फ़ार्मेसी आपका कुशल ऑर्डर {order} नहीं ले सकी। आपके पैसे लौटाए जा रहे हैं।',

@@ -31,7 +31,12 @@ tour('notices and a patient’s settings', async ({ open }) => {
 
   await meera.tap('Delete my data');
   await capture(meera, 'settings-deletion');
-  await visit(meera, 'Ask for deletion', 'settings-deletion-confirm');
+  await meera.tap('Ask for deletion');
+  await capture(meera, 'settings-deletion-confirm');
+  await meera.tap('Yes, delete');
+  await meera.tap('Back');
+  await meera.openTab('Home');
+  await capture(meera, 'home-deletion-pending');
 });
 
 tour('no notices yet, and a clerk’s settings', async ({ open }) => {

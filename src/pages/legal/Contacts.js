@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useOperatorQuery } from '../../api/operator';
 import { useFormat } from '../../localization/useFormat';
 import { useServices } from '../../services/ServicesContext';
-import { dotted } from '../../utilities/dotted';
 import { Card } from '../../widgets/Card';
 import { Loaded } from '../../widgets/Loaded';
 import { Row } from '../../widgets/Row';
+import { Meta } from '../../widgets/Text';
 
 /** The operator, and whichever ways to reach them they have set. */
 export const Contacts = () => {
@@ -40,9 +40,11 @@ export const Contacts = () => {
             <Row
               icon="shield"
               title={t('grievance')}
-              subtitle={dotted(grievanceOfficer, grievanceEmail)}
+              subtitle={grievanceOfficer}
               onPress={opening('mailto', grievanceEmail)}
-            />
+            >
+              <Meta>{grievanceEmail}</Meta>
+            </Row>
           )}
         </Card>
       )}

@@ -76,15 +76,17 @@ export const EmailPage = () => {
       footer={<Button kind="filled" label={t('email.send')} onPress={send} />}
     >
       <PageScroll>
-        {email && (
+        {email ? (
           <Callout tone="success" icon="success" title={t('email.confirmed')} text={email}>
             <Button kind="quiet" label={t('remove')} onPress={forgetEmail} />
           </Callout>
+        ) : (
+          <Callout icon="email" title={t('email.optional')} text={t('email.why')} />
         )}
         <Card>
           <Field
             label={t(email ? 'email.another' : 'email.address')}
-            hint={t('email.why')}
+            hint={t('email.how')}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"

@@ -26,7 +26,7 @@ export const Welcome = () => {
           {t('tagline')}
         </Text>
       </Stack>
-      <Art name="family" width={Math.min(width, height < 760 ? 200 : 350)} />
+      <Art name="family" width={Math.min(width, height < 760 ? 280 : 390)} />
     </Stack>
   );
 };

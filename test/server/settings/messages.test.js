@@ -15,6 +15,7 @@ import { createSmtpMail } from '../../../server/services/smtpMail.js';
 import { freePort } from '../../support/freePort.js';
 import { makeCity, makeDoctor, makePartner, makePatient } from '../../support/make.js';
 import { makeVisit } from '../../support/makeAppointments.js';
+import { makeTeleconsult, makeTelePair } from '../../support/makeTeleconsults.js';
 import { worldForFile } from '../../support/worldForFile.js';
 
 const world = await worldForFile();
@@ -99,6 +100,24 @@ test('a reminder waits for a gateway that is down, and is dropped if its visit i
 
   assert.deepEqual(templatesTo(sms, kept.patient.phone), ['appointment_reminder']);
   assert.ok(!templatesTo(sms, cancelled.patient.phone).includes('appointment_reminder'));
+});
+
+test('a call to join is sent while the room is open, and not after', async () => {
+  const pair = await makeTelePair(world);
+  const { id: appointmentId, start } = await makeTeleconsult(world, pair);
+  const { id: userId, phone } = pair.patient;
+
+  for (const minutes of [59, 61]) {
+    clock.set(after(start, minutes * MINUTE));
+    await notify(database, {
+      userId,
+      kind: 'call_ready',
+      details: { appointmentId, start },
+      at: clock.now(),
+    });
+    await world.runJobs();
+    assert.equal(templatesTo(sms, phone).filter(name => name === 'call_ready').length, 1);
+  }
 });
 
 test('an e-mail address counts only with the code that was sent to it', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,17 +18,15 @@ export const SignInPage = ({ navigation }) => {
   const { top, bottom } = useSafeAreaInsets();
   const scroll = useRef(null);
 
-  // Keeps the button in sight above the keypad.
-  useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidShow', () => scroll.current.scrollToEnd());
-    return () => listener.remove();
-  }, []);
+  // The page shrinks only after the keypad has opened, so its layout is the moment to scroll.
+  const keepButtonInSight = () => Keyboard.isVisible() && scroll.current.scrollToEnd();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
       <OfflineBar />
       <ScrollView
         ref={scroll}
+        onLayout={keepButtonInSight}
         {...scrollBehaviour}
         contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
       >

@@ -1,10 +1,18 @@
-import { tz } from '@date-fns/tz';
+import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
 
 import { describeProblem } from '../../rules/Problem';
-import { addDays, ageAt, DAY, indiaDate, indiaInstant, msUntil } from '../../rules/time';
+import {
+  addDays,
+  ageAt,
+  DAY,
+  indiaDate,
+  indiaInstant,
+  msUntil,
+  onIndiaClock,
+} from '../../rules/time';
 import { formatRupees } from './formatRupees';
 
 const LOCALES = { en: enUS, hi };
@@ -14,8 +22,9 @@ const NEARBY_DAYS = { yesterday: -1, today: 0, tomorrow: 1 };
 /** Values in a language's words. Every `when` is an instant or a plain date, shown in India time. */
 export const formattersFor = (i18n, language = i18n.language) => {
   const t = i18n.getFixedT(language, 'common');
-  const options = { in: tz('+05:30'), locale: LOCALES[language] };
-  const as = pattern => when => format(new Date(when), pattern, options);
+  // Not date-fns's time zones, which lean on an Intl that is slow on Hermes.
+  const options = { in: utc, locale: LOCALES[language] };
+  const as = pattern => when => format(onIndiaClock(when), pattern, options);
 
   const dayMonth = t('patterns.dayMonth');
   const time = as(t('patterns.time'));

@@ -18,8 +18,9 @@ export const readDecimal = text => {
   return /^(\d+\.?\d*|\.\d+|\d+,\d{0,2})$/.test(bare) ? Number(bare.replace(',', '.')) : null;
 };
 
-const RUPEES =
-  /^(?:₹|rs\.?|re\.?|inr)?\s*(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{0,2})0*)?\s*(?:\/[-=])?$/i;
+const SIGN = /(?:(?:₹|₨|रु|rs|re|inr)\.?)?/.source;
+const AMOUNT = /(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{0,2})0*)?/.source;
+const RUPEES = new RegExp(`^${SIGN}\\s*${AMOUNT}\\s*(?:/[-=]|${SIGN})$`, 'i');
 
 /** Whole paise from rupees such as "₹1,00,234.50" or "Rs. 60/-". */
 export const readRupees = text => {

@@ -82,7 +82,7 @@ test('measurements and rupees read as people write them, and never by a guess', 
   reads(readDecimal, 70.5, '70,5', ' 70.5 ', '७०.५');
   reads(readDecimal, null, '1,000', '7 0', '-5', '1e2', '');
   reads(readRupees, 10023450, '₹1,00,234.50', '100,234.5', 'INR 100234.500');
-  reads(readRupees, 6000, 'Rs. 60/-', '60', 'rs60.');
+  reads(readRupees, 6000, 'Rs. 60/-', '60', 'rs60.', '60 INR', 'रु 60');
   reads(readRupees, null, '12,50', '1.234', '-5', 'free', '');
 });
 

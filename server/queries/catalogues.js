@@ -1,6 +1,9 @@
 import { identifier, sql, when } from '../database/sql.js';
 
-/** What can be searched: the items, what describes them beside a name, and who sells them from where. */
+/**
+ * What can be searched: the items, what describes them beside a name, and who sells them from where.
+ * The table's `revise_subject` trigger must name every column of `details`.
+ */
 export const MEDICINES = {
   table: 'medicines',
   details: sql`concat_ws(' ', salt, strength, form)`,

@@ -67,9 +67,14 @@ create function revise(changed text) returns void language sql as $$
   insert into revisions (subject, changes) select changed, 1 + coalesce(sum(changes), 0) from folded
 $$;
 
+-- Takes the subject and the columns that matter to it. An update of any other, such as a price,
+-- is no change.
 create function revise_subject() returns trigger language plpgsql as $$
+declare
+  unchanged text := case when tg_op = 'UPDATE' then format('except select %s from earlier', tg_argv[1]) end;
 begin
-  perform revise(tg_argv[0]) where exists (select from changed);
+  execute format('select revise($1) where exists (select %s from changed %s)', tg_argv[1], unchanged)
+  using tg_argv[0];
   return null;
 end $$;
 
@@ -87,18 +92,22 @@ begin
   for watch in
     select *
     from (values
-      ('medicines', 'revise_subject(medicines)'),
-      ('lab_tests', 'revise_subject(lab_tests)'),
-      ('partners', 'revise_subject(sellers)'),
+      ('medicines', 'revise_subject(medicines, "id, name, salt, strength, form")'),
+      ('lab_tests', 'revise_subject(lab_tests, "id, name, kind")'),
+      ('partners', 'revise_subject(sellers, "*")'),
       ('stock', 'revise_shelves()'),
       ('lab_prices', 'revise_shelves()')
     ) as tables (name, action),
-    (values ('insert', 'new'), ('update', 'new'), ('delete', 'old')) as events (event, side)
+    (values
+      ('insert', 'new table as changed'),
+      ('update', 'new table as changed old table as earlier'),
+      ('delete', 'old table as changed')
+    ) as events (event, sides)
   loop
     execute format(
-      'create trigger revise_on_%1$s after %1$s on %2$I referencing %3$s table as changed
+      'create trigger revise_on_%1$s after %1$s on %2$I referencing %3$s
        for each statement execute function %4$s',
-      watch.event, watch.name, watch.side, watch.action
+      watch.event, watch.name, watch.sides, watch.action
     );
   end loop;
 end $$;

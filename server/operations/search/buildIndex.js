@@ -33,8 +33,8 @@ const readItems = async (tx, catalogue) => {
       placedWords(row).forEach((place, word) => {
         links.push(linkTo(arrivalOf(word), place));
         counts[item] += 1;
-        if (place !== PLACES.details) nameLengths[item] += 1;
       });
+      nameLengths[item] = row.name.length;
       ids.set(item, row);
       item += 1;
     }

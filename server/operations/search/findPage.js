@@ -3,7 +3,7 @@ import { decodeCursor, pageOf } from '../../database/paging.js';
 import { firstWhere } from './firstWhere.js';
 import { hasItem } from './itemSet.js';
 import { matchItems } from './matchItems.js';
-import { likelyReadings, looseReadings } from './readings.js';
+import { readingsOf } from './readings.js';
 import { COSTS } from './terms.js';
 
 const NAME_LENGTHS = 256;
@@ -52,11 +52,13 @@ export const findPage = (index, { q = '', after, limit }, { stocked, within }) =
     if (key > lastKey) keepIfAmongLeast(keys, key, limit + 1);
   };
 
+  let firstGuess = rankOf(COSTS.typo, true, 0) * size;
   if (isBlank) for (let item = 0; item < size; item += 1) consider(item, 0);
-  else matchItems(index, likelyReadings(words, q), consider);
-
-  const firstGuess = matchCount > 0 ? rankOf(COSTS.typo, true, 0) * size : 0;
-  if (matchCount === 0) matchItems(index, looseReadings(words, q), consider);
+  for (const { readings, isGuess } of readingsOf(words, q)) {
+    if (isGuess) firstGuess = 0;
+    matchItems(index, readings, consider);
+    if (matchCount > 0) break;
+  }
 
   const idOf = key => ids.idOf(key % size);
   const { items, next } = pageOf(keys, limit, key => [Math.floor(key / size), idOf(key)]);

@@ -1,13 +1,14 @@
 /** A reading is one way to take a query: a list of terms, all of which an item must have. */
 import { closedUp, wordsOf } from '../../../rules/words.js';
-import { exactTerm, forgivingTerm, isNumber, trustingTerm, typedTerm } from './terms.js';
+import { ASIDES, inSmallUnits, withoutDosage } from './shorthand.js';
+import { exactTerm, forgivingTerm, heardTerm, isNumber, trustingTerm, typedTerm } from './terms.js';
 
 const UNITS = new Set(['mg', 'mcg', 'g', 'gm', 'ml', 'iu']);
 
 const isUnit = (typed, at) => UNITS.has(typed[at]) && isNumber(typed[at - 1]);
 
-/** "Co-trimoxazole" as two words and as one. */
-const spellingsOf = text => [...new Set([text, closedUp(text)])].map(wordsOf);
+/** "Co-trimoxazole" as two words and as one, and "1 g" also as 1000 mg. */
+const spellingsOf = text => [...new Set([text, closedUp(text), inSmallUnits(text)])].map(wordsOf);
 
 /** One term for each different word. A number before its unit is finished: 40 mg never finds 400 mg. */
 const termsOf = (words, typed, termOf, { withUnits = true } = {}) => {
@@ -28,11 +29,25 @@ const respaced = (words, typed) =>
       : parted;
   });
 
-export const likelyReadings = (words, text) =>
+const likelyReadings = (words, text) =>
   spellingsOf(text).map(typed => termsOf(words, typed, trustingTerm));
 
-/** For when those find nothing: any word or space may be a slip, and a name may lack its unit. */
-export const looseReadings = (words, text) => [
+/** Any word or space may be a slip, and a name may lack its unit. */
+const looseReadings = (words, text) => [
   ...spellingsOf(text).map(typed => termsOf(words, typed, forgivingTerm, { withUnits: false })),
   ...respaced(words, wordsOf(text)).map(typed => termsOf(words, typed, typedTerm)),
 ];
+
+/** Only the names and numbers count, and a name may be spelt by ear. */
+const heardReadings = (words, text) =>
+  spellingsOf(text)
+    .map(typed => typed.filter(word => !ASIDES.has(word)))
+    .map(typed => termsOf(words, typed, heardTerm, { withUnits: false }));
+
+/** Lists of readings, to try until one finds something. All after the first are guesses. */
+export function* readingsOf(words, query) {
+  const text = withoutDosage(query);
+  yield { readings: likelyReadings(words, text), isGuess: false };
+  yield { readings: looseReadings(words, text), isGuess: true };
+  yield { readings: heardReadings(words, text), isGuess: true };
+}

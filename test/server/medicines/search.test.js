@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { addDays, DAY, indiaDate } from '../../../rules/time.js';
 import { sql } from '../../../server/database/sql.js';
+import { readRevisions } from '../../../server/queries/catalogues.js';
 import { insertRow, makeCity, makePartner, makePatient, makeStaff } from '../../support/make.js';
 import { makeLabTest, makeMedicine } from '../../support/makeCatalogue.js';
 import { worldForFile } from '../../support/worldForFile.js';
@@ -103,6 +104,31 @@ test('a misspelling in the catalogue does not hide the right spelling', async ()
   );
 });
 
+test('a line copied from a prescription finds that medicine, not a look-alike strength', async () => {
+  const lines = {
+    'Metformin Tablets 500 mg': ['Tab. Metformin 500mg 1-0-1 x 5 days', 'metformin 500 BD'],
+    'Metformin Sustained Release 1000 mg': ['metformin SR', 'metformin 1g'],
+    'Metformin 500 mg, Glimepiride 1 mg Tablets': ['metformin with glimepiride'],
+    'Ibuprofen Suspension': ['Syp ibuprofen', 'ibuprofen syrup', 'ibuprofen capsule'],
+    'Repaglinide 0.5 mg': ['repaglinide .5', 'repaglinide 0.50'],
+    'Repaglinide 5 mg': ['repaglinide 5.0'],
+  };
+  for (const name of Object.keys(lines)) await makeMedicine(world, { name });
+  for (const [name, queries] of Object.entries(lines)) {
+    for (const q of queries) assert.equal((await names(q))[0], name, q);
+  }
+  assert.deepEqual(await names('d3 60k'), ['Calvera D3']);
+});
+
+test('a name spelt by ear, in English or in Hindi, is found as a guess', async () => {
+  await makeMedicine(world, { name: 'Azithromycin 250' });
+  for (const q of ['azitromysin', 'ajithromaisin 250', 'एज़िथ्रोमाइसिन की गोली']) {
+    const found = (await search(q)).items.map(({ name, isApproximate }) => [name, isApproximate]);
+    assert.deepEqual(found, [['Azithromycin 250', true]], q);
+  }
+  assert.deepEqual(await names('azitromysin 500'), []);
+});
+
 test('among thousands, stocked ones come first and paging reaches each once', async () => {
   await world.database.run(sql`
     insert into medicines (code, name, salt, pack_size, mrp_paise)
@@ -160,6 +186,17 @@ test('a change of name, stock, price or partner shows on the next request', asyn
   assert.equal((await search('quilora')).items[0].offers[0].pricePaise, 4000);
   await world.database.run(sql`update partners set active = false where id = ${shop.id}`);
   assert.deepEqual(await names('quilora'), ['Quilora A', 'Quilora B']);
+});
+
+test('a new catalogue price shows at once, and only a change of words is indexed again', async () => {
+  const { id } = await makeMedicine(world, { name: 'Pravena', stockedBy: [pharmacy] });
+  const before = await readRevisions(world.database);
+  await world.database.run(sql`update medicines set name = name, mrp_paise = 500 where id = ${id}`);
+  assert.equal((await search('pravena')).items[0].offers[0].pricePaise, 400);
+  assert.deepEqual(await readRevisions(world.database), before);
+
+  await world.database.run(sql`update medicines set salt = 'Pravastatin' where id = ${id}`);
+  assert.deepEqual(await names('pravastatin'), ['Pravena']);
 });
 
 test('a clerk does not wait for an import, and the import shows when it commits', async () => {

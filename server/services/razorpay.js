@@ -5,6 +5,7 @@ import { isSameSecret } from '../secrets.js';
 
 // A webhook makes one call, and must be answered within 5 s.
 const TIMEOUT_MS = 4000;
+const BACK_OFF_MS = 5000;
 const CURRENCY = 'INR';
 
 const linkFrom = link => {
@@ -32,29 +33,41 @@ const parseEvent = rawBody => {
 const isSigned = (text, secret, signature = '') =>
   isSameSecret(signature, createHmac('sha256', secret).update(text).digest('hex'));
 
-/** Throws `isRefusal` for a 400. After any other failure of a POST, its outcome is unknown. */
+/** A 400 `isRefusal`. After any other failure of a POST, its outcome is unknown. */
+const failureOf = status =>
+  Object.assign(new Error('Razorpay did not take the request.'), {
+    code: `razorpay_${status}`,
+    isRefusal: status === 400,
+  });
+
+/** `poll` is for what is asked again and again. After a 429 it rests, until a call gets through. */
 const createCaller = ({ razorpayApiUrl, razorpayKeyId, razorpayKeySecret }) => {
   const authorization = `Basic ${btoa(`${razorpayKeyId}:${razorpayKeySecret}`)}`;
-  return async (method, path, body, headers) => {
+  let restsUntil = 0;
+
+  const call = async (method, path, body, headers) => {
     const response = await fetch(razorpayApiUrl + path, {
       method,
       headers: { authorization, ...(body && { 'content-type': 'application/json' }), ...headers },
       body: body && JSON.stringify(body),
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
+    restsUntil = response.status === 429 ? performance.now() + BACK_OFF_MS : 0;
     if (response.ok) return response.json();
 
     await response.body?.cancel();
-    throw Object.assign(new Error('Razorpay did not take the request.'), {
-      code: `razorpay_${response.status}`,
-      isRefusal: response.status === 400,
-    });
+    throw failureOf(response.status);
   };
+
+  const poll = path =>
+    performance.now() < restsUntil ? Promise.reject(failureOf(429)) : call('GET', path);
+
+  return { call, poll };
 };
 
 /** Razorpay's Payment Links and refunds. Its SDK has no timeout and drops the idempotency header. */
 export const createRazorpay = settings => {
-  const call = createCaller(settings);
+  const { call, poll } = createCaller(settings);
   return {
     createLink: ({ reference, amountPaise, description, expiresAt, returnUrl }) =>
       call('POST', '/payment_links', {
@@ -68,7 +81,7 @@ export const createRazorpay = settings => {
         callback_method: 'get',
       }).then(linkFrom),
 
-    fetchLink: id => call('GET', `/payment_links/${id}`).then(linkFrom),
+    fetchLink: id => poll(`/payment_links/${id}`).then(linkFrom),
 
     findLink: async reference => {
       const found = await call('GET', `/payment_links?reference_id=${reference}`);
@@ -85,7 +98,7 @@ export const createRazorpay = settings => {
         { 'x-refund-idempotency': key }
       ).then(refundFrom),
 
-    fetchRefund: id => call('GET', `/refunds/${id}`).then(refundFrom),
+    fetchRefund: id => poll(`/refunds/${id}`).then(refundFrom),
 
     listRefunds: async paymentId =>
       (await call('GET', `/payments/${paymentId}/refunds?count=100`)).items.map(refundFrom),

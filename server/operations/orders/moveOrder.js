@@ -10,6 +10,10 @@ export const tellCustomer = (tx, kind, { id, userId, number, totalPaise }, at) =
   return notify(tx, { userId, kind, details, at });
 };
 
+/** Someone who never paid has lost nothing, and is told so without an SMS. */
+const noticeKindOf = (order, status) =>
+  status === 'cancelled' && !order.placedAt ? 'order_unpaid' : `order_${status}`;
+
 /**
  * Every change of an order's status, with its refund and its notice. `by` is a caller or
  * `{ role: 'system' }`. Asking for the status that the order already has does nothing.
@@ -28,6 +32,6 @@ export const moveOrder = async (tx, { id }, { status, reason, by, at }) => {
     ...(status === 'delivered' && order.hasMonthly && { refillAt: after(at, REFILL_AFTER) }),
   });
   await insertOrderEvent(tx, { orderId: id, status, reason, byRole: by.role, byUserId: by.id, at });
-  if (by.role !== 'patient') await tellCustomer(tx, `order_${status}`, order, at);
+  if (by.role !== 'patient') await tellCustomer(tx, noticeKindOf(order, status), order, at);
   if (isUnfulfilled({ status })) await closeCharge(tx, order.chargeId, at);
 };

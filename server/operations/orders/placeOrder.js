@@ -71,6 +71,6 @@ export const placeOrder = async (context, caller, wanted) => {
     const open = () => openOrder(tx, caller, wanted, clock.now());
     return findOrderFor(tx, caller, await createOnce(tx, caller, open));
   });
-  await startPayment(context, chargeId);
+  await startPayment(context, chargeId, { orderId: id });
   return findOrderFor(database, caller, id);
 };

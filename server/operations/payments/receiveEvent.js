@@ -5,9 +5,12 @@ import { findAwaitedRefund } from '../../queries/refunds.js';
 import { sendRefund } from './sendRefund.js';
 import { settleCharge } from './settleCharge.js';
 
-/** Events repeat and come in any order, so one only says which link or refund to ask about. */
+/**
+ * Events repeat and come in any order, so one only says which link or refund to ask about. If the
+ * asking fails, a job will do it: Razorpay switches off a webhook that keeps answering with errors.
+ */
 export const receiveEvent = async (context, rawBody, signature) => {
-  const { database, payments } = context;
+  const { database, payments, log } = context;
   const event = payments.readEvent(rawBody, signature);
   if (!event) throw new Problem('bad_signature');
   const { linkId, paidPaise, refundId } = event;
@@ -20,8 +23,8 @@ export const receiveEvent = async (context, rawBody, signature) => {
 
   const refund = refundId && (await findAwaitedRefund(database, refundId));
   if (refund) {
-    await sendRefund(context, refund).catch(cause => {
-      throw new Problem('payments_unavailable', undefined, { cause });
-    });
+    await sendRefund(context, refund).catch(err =>
+      log.warn({ err, refundId: refund.id }, 'The processor did not answer')
+    );
   }
 };

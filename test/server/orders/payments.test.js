@@ -37,6 +37,17 @@ test('with no webhook, opening a paid order places it', async () => {
   assert.equal((await patient.get(`/orders/${order.id}`)).status, 'placed');
 });
 
+test('after a 429 the processor is not asked about links, until it takes a call again', async () => {
+  const { patient, order } = await shopWithUnpaidOrder();
+  const statusNow = async () => (await patient.get(`/orders/${order.id}`)).status;
+  processor.capture(order.payUrl);
+  processor.fail({ status: 429, times: 1 });
+  assert.deepEqual([await statusNow(), await statusNow()], ['pending_payment', 'pending_payment']);
+
+  await shopWithUnpaidOrder();
+  assert.equal(await statusNow(), 'placed');
+});
+
 test('repeated news of a payment places the order once, and an old failure undoes nothing', async () => {
   const { patient, chemist, order } = await shopWithUnpaidOrder();
   const link = processor.capture(order.payUrl);
@@ -141,21 +152,21 @@ test('an unpaid order lapses after 20 minutes, and money that comes two days lat
 
   await pay(world, order.payUrl);
   assert.match((await openReturnPage(world, link)).html, /money is coming back/);
-  assert.deepEqual(await noticesOf(patient), [
-    'order_cancelled',
-    'payment_late',
-    'refund_processed',
-  ]);
+  assert.deepEqual(await noticesOf(patient), ['order_unpaid', 'payment_late', 'refund_processed']);
   assert.deepEqual((await chemist.get('/orders')).items, []);
 });
 
 test('a link that was made late is cancelled when its order lapses', async () => {
   const { patient, pharmacy } = await makeShop(world);
   processor.fail();
-  await patient.send('POST', '/orders', await checkoutOf(world, patient, pharmacy));
+  const { body } = await patient.send(
+    'POST',
+    '/orders',
+    await checkoutOf(world, patient, pharmacy)
+  );
   processor.recover();
   await wait(5 * MINUTE);
-  const [{ payUrl }] = (await patient.get('/orders')).items;
+  const { payUrl } = await stored(patient, { id: body.details.orderId });
   assert.equal(processor.linkAt(payUrl).status, 'created');
 
   await wait(15 * MINUTE);
@@ -206,7 +217,10 @@ test('a pending refund ends by its webhook, or else by being asked about', async
   const [refund] = shops.map(({ order }) =>
     Object.assign(refundsMade(order)[0], { status: 'processed' })
   );
-  await sendWebhook(world, processor.webhook('refund.processed', { refund }));
+  const event = processor.webhook('refund.processed', { refund });
+  processor.fail({ times: 1 });
+  await assert.doesNotReject(sendWebhook(world, event));
+  await sendWebhook(world, event);
   assert.deepEqual(await statuses(), ['processed', 'requested']);
   await wait(5 * SECOND);
   assert.deepEqual(await statuses(), ['processed', 'processed']);

@@ -87,6 +87,6 @@ export const scheduleProblems = {
   visit_taken: {
     status: 409,
     en: 'Another agent has just taken this visit.',
-    hi: 'यह विज़िट अभी किसी और एजेंट ने ले ली है।',
+    hi: 'यह विज़िट अभी किसी और सहायक ने ले ली है।',
   },
 };

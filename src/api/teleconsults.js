@@ -54,7 +54,7 @@ export const {
       transformResponse: ({ items }) => items.map(({ appointmentId }) => appointmentId),
       providesTags: ['Appointments'],
     }),
-    availability: build.query({ query: () => '/me/availability' }),
+    availability: build.query({ query: () => '/me/availability', providesTags: ['Appointments'] }),
     setAvailability: build.mutation({
       query: sending('put', '/me/availability'),
       onQueryStarted: showing(availability => show('availability', undefined, availability)),

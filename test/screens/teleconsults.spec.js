@@ -3,6 +3,7 @@ import { MINUTE } from '../../rules/time.js';
 import { sql } from '../../server/database/sql.js';
 import { TABLET } from '../journeys/support/journey.js';
 import { WITH_MEDIA } from '../journeys/support/media.js';
+import { joinRoom } from '../support/dialRoom.js';
 import { makeTeleconsult, makeTelePair } from '../support/makeTeleconsults.js';
 import { pay } from '../support/pay.js';
 import { capture } from './support/capture.js';
@@ -108,6 +109,35 @@ tour('refused permissions, and a doctor with no patients', async ({ open, world 
   await meera.tap('Retry');
   await meera.sees('Kushal cannot use the camera');
   await capture(meera, 'room-no-camera');
+});
+
+tour('a call that fails, moves to another phone, and closes', async ({ open, world }) => {
+  const pair = await makeTelePair(world);
+  const appointment = await makeTeleconsult(world, pair);
+  const meera = await open(pair.patient, WITH_MEDIA);
+  await meera.page.route('**/call', route => route.abort());
+  await meera.tap('Join call');
+  await meera.text('The call could not connect').waitFor({ timeout: MINUTE });
+  await meera.page.unroute('**/call');
+  await capture(meera, 'room-failed');
+  await meera.tap('Retry');
+  await meera.sees('Waiting for Dr');
+
+  await joinRoom(world.server, pair.patient, appointment);
+  await meera.sees('You joined on another device');
+  await capture(meera, 'room-replaced');
+  await meera.tap('Continue on this device');
+  await meera.sees('Waiting for Dr');
+  await meera.tap('End call');
+  await capture(meera, 'room-left');
+  await meera.tap('Join again');
+  await meera.sees('Waiting for Dr');
+
+  world.clock.advance(66 * MINUTE);
+  await meera.sees('The room has closed');
+  await capture(meera, 'room-closed');
+  await meera.tap('View appointment');
+  await meera.sees(/^Refund/);
 });
 
 tour('the doctor console', async ({ open }) => {

@@ -2,9 +2,9 @@ import { Problem } from '../../../rules/Problem.js';
 import { AVAILABLE_NOW, isAvailableNow } from '../../../rules/teleconsults.js';
 import { after } from '../../../rules/time.js';
 import {
-  deleteFreeSlotsAt,
   findAvailability,
   findTeleDoctor,
+  makeWayAt,
   setAvailableUntil,
 } from '../../queries/availability.js';
 import { lockSchedule } from '../../queries/schedules.js';
@@ -32,7 +32,7 @@ export const claimInstantSlot = async (tx, doctorId, at) => {
   if (!doctor || !isAvailableNow(doctor, at)) throw new Problem('doctor_not_available');
 
   await lockSchedule(tx, scheduleOf(doctorId));
-  await deleteFreeSlotsAt(tx, doctorId, at);
+  await makeWayAt(tx, doctorId, at);
   const slot = {
     ...scheduleOf(doctorId),
     start: at,

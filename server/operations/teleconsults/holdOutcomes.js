@@ -38,6 +38,7 @@ const book = async (tx, { hold, charge, doctor }, at) => {
   await endHold(tx, hold.id, { status: 'booked', appointmentId });
   const details = { appointmentId, start, amountPaise: charge.totalPaise };
   await notify(tx, { userId, kind: 'teleconsult_booked', details, at });
+  if (instant) await notify(tx, { userId: doctor.userId, kind: 'call_ready', details, at });
 };
 
 /** Makes the appointment and gives true, unless it can no longer take place. */

@@ -1,6 +1,5 @@
 import { found, Problem } from '../../../rules/Problem.js';
 import { roomClosesAt, roomState } from '../../../rules/teleconsults.js';
-import { lockAppointmentRow } from '../../queries/appointments.js';
 import {
   deleteSeatOf,
   findAppointmentToJoin,
@@ -10,13 +9,15 @@ import {
 } from '../../queries/calls.js';
 import { findCallers } from '../../queries/sessions.js';
 import { openClaims, sealClaims } from '../../secrets.js';
+import { lockAppointment } from '../appointments/moveAppointment.js';
+import { announceDoctor } from './announceDoctor.js';
 import { iceServersFor } from './iceServers.js';
 
 const PURPOSE = 'join token';
 const REFUSALS = { early: 'room_not_open', closed: 'room_closed' };
 
 /** A join token is tied to the session that asked for it, so signing out ends it too. */
-export const isSignedIn = async (db, { session }) => (await findCallers(db, [session])).length > 0;
+export const findHolder = async (db, { session }) => (await findCallers(db, [session]))[0];
 
 /** What the appointment's patient or doctor needs to join its call, while the room is open. */
 export const issueJoinToken = async ({ database, clock, settings }, caller, appointmentId) => {
@@ -43,13 +44,16 @@ export const takeSeat = async ({ database, clock, settings }, { callRoom, joinTo
 
   const { appointmentId, role } = claims;
   return database.transaction(async tx => {
-    const appointment = await lockAppointmentRow(tx, appointmentId);
+    const appointment = await lockAppointment(tx, appointmentId);
+    const holder = await findHolder(tx, claims);
     const at = clock.now();
-    if (roomState(appointment, at) !== 'open' || !(await isSignedIn(tx, claims))) return null;
+    if (roomState(appointment, at) !== 'open' || !holder) return null;
 
     await deleteSeatOf(tx, claims);
     const id = await insertSeat(tx, { appointmentId, role, takenAt: at, seenAt: at });
     await recordJoin(tx, claims, at);
+    if (role === 'doctor' && !appointment.doctorJoinedAt)
+      await announceDoctor(tx, appointment, holder, at);
     await ringRoom(tx, appointmentId);
     return { ...claims, id };
   });

@@ -2,7 +2,7 @@ import { SILENCE_LIMIT } from '../../../rules/signalling.js';
 import { roomState } from '../../../rules/teleconsults.js';
 import { before } from '../../../rules/time.js';
 import { deleteSeat, findRoom, insertSignal, ringRoom, takeSignals } from '../../queries/calls.js';
-import { isSignedIn } from './joinCall.js';
+import { findHolder } from './joinCall.js';
 
 /** `{ peerId, signals }`, or `{ ending }` with the reason why the seat is no longer good. */
 export const newsFor = async ({ database, clock }, seat) => {
@@ -12,7 +12,7 @@ export const newsFor = async ({ database, clock }, seat) => {
 
   if (roomState(room, clock.now()) !== 'open') return { ending: 'over' };
   if (room.seatId !== seat.id) return { ending: 'replaced' };
-  if (!(await isSignedIn(database, seat))) return { ending: 'refused' };
+  if (!(await findHolder(database, seat))) return { ending: 'refused' };
   return {
     peerId: room.peerId,
     signals: signals.map(({ fromSeat, body }) => ({ from: fromSeat, signal: JSON.parse(body) })),

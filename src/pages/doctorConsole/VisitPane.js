@@ -43,7 +43,7 @@ export const VisitPane = ({ known, isWaiting, onJoin, onClose }) => {
         {roomState(visit, now) !== 'closed' && (
           <Stack padding="medium">
             <JoinButton
-              kind="outlined"
+              kind={isWaiting ? 'filled' : 'outlined'}
               appointment={visit}
               now={now}
               onJoin={() => onJoin(visit)}

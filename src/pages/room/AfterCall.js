@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { takesDocuments } from '../../../rules/records';
 import { useFollowUp } from '../../hooks/useFollowUp';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
 import { FollowUpOffers } from '../../widgets/FollowUpOffers';
+import { DoctorWrapUp } from './DoctorWrapUp';
 
 /** What comes next, after `seconds` of talk or after leaving a room that nobody else came to. */
 export const AfterCall = ({ appointment, isDoctor, seconds, onRejoin }) => {
@@ -17,6 +17,7 @@ export const AfterCall = ({ appointment, isDoctor, seconds, onRejoin }) => {
   const followUp = useFollowUp(appointment);
   const appointmentId = appointment.id;
   const hasTalked = seconds > 0;
+  const wrapsUp = isDoctor && hasTalked;
 
   const unheard = onRejoin ? 'left' : 'closed';
   const look = hasTalked
@@ -33,24 +34,20 @@ export const AfterCall = ({ appointment, isDoctor, seconds, onRejoin }) => {
         text: t(`after.${unheard}.text`),
       };
 
-  const prescribe = () =>
-    navigation.navigate(SCREENS.attachDocument, { appointmentId, type: 'prescription' });
   const openAppointment = () =>
     navigation.popTo(SCREENS.appointment, { appointmentId, known: appointment });
 
   return (
     <>
       <EmptyState {...look}>
+        {wrapsUp && <DoctorWrapUp appointment={appointment} />}
         <Button
-          kind="filled"
+          kind={wrapsUp ? 'quiet' : 'filled'}
           label={t('after.toAppointment')}
           onPress={isDoctor ? navigation.goBack : openAppointment}
         />
-        {isDoctor && hasTalked && takesDocuments(appointment) && (
-          <Button icon="prescription" label={t('doctorConsole:prescribe')} onPress={prescribe} />
-        )}
         {onRejoin && (
-          <Button kind="quiet" icon="call" label={t('after.rejoin')} onPress={onRejoin} />
+          <Button kind="link" icon="call" label={t('after.rejoin')} onPress={onRejoin} />
         )}
       </EmptyState>
       {!isDoctor && hasTalked && <FollowUpOffers kind="tele" onPick={followUp} />}

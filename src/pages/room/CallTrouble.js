@@ -11,7 +11,7 @@ const TROUBLES = {
   microphone_denied: { icon: 'microphoneOff', ways: ['settings', 'retry'] },
   unavailable: { icon: 'videoOff', ways: ['audioOnly', 'retry'] },
   failed: { icon: 'offline', ways: ['retry', 'audioOnly'] },
-  replaced: { icon: 'devices', ways: ['retry'] },
+  replaced: { icon: 'devices', ways: ['here'] },
   refused: { icon: 'lock', ways: ['retry', 'audioOnly'] },
 };
 
@@ -26,6 +26,7 @@ export const CallTrouble = ({ ending: { reason, problem }, onRetry, onAudioOnly 
   const buttons = {
     audioOnly: { icon: 'call', label: t('trouble.audioOnly'), onPress: onAudioOnly },
     settings: { icon: 'settings', label: t('common:openSettings'), onPress: device.openSettings },
+    here: { icon: 'call', label: t('trouble.here'), onPress: onRetry },
     retry: { icon: 'retry', label: t('common:retry'), onPress: onRetry },
   };
 

@@ -29,7 +29,11 @@ export const LiveCall = ({ appointment, isDoctor, video, onEnd }) => {
       {isDoctor ? (
         <DoctorTools appointment={appointment} />
       ) : (
-        <PatientTools appointment={appointment} isWaiting={call.room.phase === 'waiting'} />
+        <PatientTools
+          appointment={appointment}
+          usesCamera={video}
+          isWaiting={call.room.phase === 'waiting'}
+        />
       )}
       <Controls call={call} hasCamera={video} />
       {guard.isAsking && (

@@ -14,7 +14,7 @@ import { RecordSheet } from '../../widgets/RecordSheet';
 import { RoomBar } from './RoomBar';
 
 /** What a patient can do during a call: share a record and, if the doctor is late, give up. */
-export const PatientTools = ({ appointment, isWaiting }) => {
+export const PatientTools = ({ appointment, usesCamera, isWaiting }) => {
   const { t } = useTranslation('teleconsult', { keyPrefix: 'room' });
   const { popTo } = useNavigation();
   const now = useNow();
@@ -26,7 +26,7 @@ export const PatientTools = ({ appointment, isWaiting }) => {
     setRecord(chosen);
     return submit({ recordId: chosen.id, doctorId });
   };
-  const choice = useRecordChoice({ memberId, onChoose: share });
+  const choice = useRecordChoice({ memberId, hasCamera: !usesCamera, onChoose: share });
   const isShared = record && !problem && !isBusy;
 
   return (

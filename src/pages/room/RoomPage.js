@@ -14,7 +14,10 @@ import { AfterCall } from './AfterCall';
 import { CallTrouble, isTrouble } from './CallTrouble';
 import { LiveCall } from './LiveCall';
 
-/** The call starts as the page opens. The page before may pass the appointment as `known`. */
+/**
+ * The call starts as the page opens, and the server says when its room has closed. The page before
+ * may pass the appointment as `known`.
+ */
 export const RoomPage = ({ route }) => {
   const { t } = useTranslation('teleconsult');
   const now = useNow();
@@ -25,13 +28,14 @@ export const RoomPage = ({ route }) => {
   const [ending, setEnding] = useState(null);
   const [isAudioOnly, setIsAudioOnly] = useState(false);
 
-  const isRoomOpen = appointment && roomState(appointment, now) !== 'closed';
   const video = appointment?.mode === 'video' && !isAudioOnly;
-  if (isRoomOpen && !ending)
+  if (appointment && !ending)
     return (
       <LiveCall appointment={appointment} isDoctor={isDoctor} video={video} onEnd={setEnding} />
     );
 
+  const isRoomOpen =
+    appointment && ending.reason !== 'over' && roomState(appointment, now) !== 'closed';
   const rejoin = () => setEnding(null);
   const rejoinByAudio = () => {
     setIsAudioOnly(true);
@@ -44,8 +48,8 @@ export const RoomPage = ({ route }) => {
       <AfterCall
         appointment={appointment}
         isDoctor={isDoctor}
-        seconds={ending?.seconds}
-        onRejoin={isRoomOpen && ending.reason !== 'over' && rejoin}
+        seconds={ending.seconds}
+        onRejoin={isRoomOpen && rejoin}
       />
     );
 

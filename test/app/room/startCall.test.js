@@ -123,6 +123,17 @@ test('sound goes on while the server is away, and mute is told again afterwards'
   });
 });
 
+test('a room that closed while the line was down ends the call, and keeps its length', async () => {
+  const askToJoin = jest.fn(async () => TICKET);
+  const { connect, onEnd } = await begin({ askToJoin });
+  connect();
+
+  askToJoin.mockResolvedValue({ error: { status: 409, code: 'room_closed' } });
+  sockets[0].onclose({ code: 1012 });
+  await pass(SECOND);
+  expect(onEnd.mock.calls).toEqual([[{ reason: 'over', seconds: 1 }]]);
+});
+
 test('a lost link or a silent line leads to joining again', async () => {
   const { connect, become, state } = await begin();
   connect();

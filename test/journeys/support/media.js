@@ -12,7 +12,9 @@ const keepWatch = () => {
 
   mediaDevices.getUserMedia = async constraints => {
     if (constraints.video) await opened.prompt?.promise;
-    const stream = await getUserMedia(constraints);
+    // A small, slow picture costs little to encode.
+    const video = constraints.video && { width: 160, height: 120, frameRate: 5 };
+    const stream = await getUserMedia({ ...constraints, video });
     opened.tracks.push(...stream.getTracks());
     return stream;
   };
@@ -34,10 +36,15 @@ export const watchingMedia = async person => {
     ]);
   const arriving = async (kind, figure) =>
     (await stats()).find(each => each.type === 'inbound-rtp' && each.kind === kind)?.[figure] ?? 0;
+  // Each reading is held against the one before, since a new connection counts from zero.
   const keepsArriving = async (kind, figure) => {
-    await expect
-      .poll(() => arriving(kind, figure), { timeout: 20_000 })
-      .toBeGreaterThan(await arriving(kind, figure));
+    let latest = Infinity;
+    const growth = async () => {
+      const earlier = latest;
+      latest = await arriving(kind, figure);
+      return latest - earlier;
+    };
+    await expect.poll(growth, { timeout: 20_000, intervals: [250] }).toBeGreaterThan(0);
   };
 
   return {

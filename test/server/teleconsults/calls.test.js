@@ -176,6 +176,21 @@ test('the doctor sees who is waiting, and joining is what allows completing', as
   assert.equal((await move('completed')).status, 'completed');
 });
 
+test('a doctor’s first join confirms, and calls in the patient only if she is not there', async () => {
+  const callsTo = async ({ patient }) =>
+    (await patient.get('/notices')).items.filter(({ kind }) => kind === 'call_ready').length;
+  const alone = await setUp();
+  await joinRoom(east, alone.doctor, alone.appointment);
+  await joinRoom(west, alone.doctor, alone.appointment);
+
+  const { events } = await alone.patient.get(`/appointments/${alone.appointment.id}`);
+  assert.deepEqual(
+    events.map(({ status }) => status),
+    ['booked', 'confirmed']
+  );
+  assert.deepEqual([await callsTo(alone), await callsTo(await setUpCall())], [1, 0]);
+});
+
 test('no signal is lost when the listening connections are cut, and they come back', async () => {
   const listeners = sql`from pg_stat_activity where datname = current_database() and query like 'listen %'`;
   const { hers, his } = await setUpCall();

@@ -12,6 +12,7 @@ import {
 } from '../../../rules/time.js';
 import { sql } from '../../../server/database/sql.js';
 import { replaceHours } from '../../../server/operations/schedules/replaceHours.js';
+import { recordJoin } from '../../../server/queries/calls.js';
 import { insertRow, makePatient } from '../../support/make.js';
 import {
   holdSlot,
@@ -238,6 +239,29 @@ test('"Consult now" can be cancelled for a refund once the doctor is ten minutes
   await assert.rejects(cancel(), { status: 409 });
   clock.advance(SECOND);
   assert.deepEqual(refundsOn(await cancel()), [[40000, 'requested']]);
+});
+
+test('an instant call texts its doctor, who is free again as soon as it is completed', async () => {
+  const { patient, doctor } = await makeTelePair(world);
+  await doctor.user.put('/me/availability', { available: true });
+  const hold = await holdNow(patient, doctor);
+  await pay(world, hold.payUrl);
+  await passTime(4 * MINUTE);
+  const { appointmentId } = await patient.get(`/holds/${hold.id}`);
+  const texts = world.sms.sent.filter(({ details }) => details.appointmentId === appointmentId);
+  assert.deepEqual(
+    texts.map(({ to }) => to),
+    [doctor.user.phone]
+  );
+
+  await recordJoin(world.database, { appointmentId, role: 'doctor' }, clock.now());
+  const move = status => doctor.user.post(`/appointments/${appointmentId}/status`, { status });
+  await move('confirmed');
+  await assert.rejects(holdNow(patient, doctor), { code: 'doctor_not_available' });
+
+  await move('completed');
+  assert.equal((await doctor.user.get('/me/availability')).availableNow, true);
+  assert.equal((await holdNow(patient, doctor)).status, 'held');
 });
 
 test('a doctor who never joins leads to one refund, with nobody asking for it', async () => {

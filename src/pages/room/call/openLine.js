@@ -41,6 +41,7 @@ export const openLine = ({ apiUrl, askToJoin, onNews, onDrop, onEnd }) => {
   const dial = async () => {
     const { data, error } = await askToJoin();
     if (isClosed) return;
+    if (error?.code === 'room_closed') return onEnd('over');
     if (error) return mayPass(error) ? schedule(dial, REDIAL_DELAY) : onEnd('refused', error);
 
     const { callRoom, joinToken, iceServers } = data;

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useUser } from '../hooks/useUser';
 import { PlacementContext } from '../widgets/frameContexts';
@@ -11,11 +11,12 @@ import { flowsFor } from './flowsFor';
 
 const Tabs = createBottomTabNavigator();
 
-/** A tab that is not in front keeps its state, out of reach of the keyboard and screen readers. */
 const TabScene = ({ userName, children }) => {
   const isAboveTabBar = !useIsTablet();
+  // A phone detaches a tab that is out of sight. Hidden, it would lose its scroll position on iOS.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>
+    <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>
       <PlacementContext value={{ isAboveTabBar, userName }}>{children}</PlacementContext>
     </View>
   );

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import { useMeQuery } from '../api/account';
 import { colors } from '../globalStyles';
@@ -38,12 +39,14 @@ export const RootNavigator = () => {
     <ConnectionProvider>
       <StatusBar barStyle="dark-content" />
       <NavigationContainer key={user?.id} theme={THEME} documentTitle={{ enabled: false }}>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={withPlacement}>
-          {user && <Stack.Screen name={SCREENS.tabs} component={RoleTabs} />}
-          {screens.map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
+        <Portal.Host>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={withPlacement}>
+            {user && <Stack.Screen name={SCREENS.tabs} component={RoleTabs} />}
+            {screens.map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </Portal.Host>
       </NavigationContainer>
     </ConnectionProvider>
   );

@@ -1,11 +1,30 @@
 import { use } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, readableColumn, spacing } from '../globalStyles';
 import { PlacementContext } from './frameContexts';
 import { FrameHeader } from './FrameHeader';
 import { OfflineBar } from './OfflineBar';
+import { scrollBehaviour } from './PageScroll';
+
+/** In large text it scrolls within a quarter of the screen, so that the page keeps some room. */
+const Toolbar = ({ children }) => {
+  const { height, fontScale } = useWindowDimensions();
+  const bar = <View style={styles.toolbar}>{children}</View>;
+  if (fontScale <= 1) return bar;
+  return (
+    <ScrollView {...scrollBehaviour} alwaysBounceVertical={false} style={{ maxHeight: height / 4 }}>
+      {bar}
+    </ScrollView>
+  );
+};
 
 /**
  * Every page: header, an optional `toolbar` under it, the offline bar, the content and a sticky
@@ -26,7 +45,7 @@ export const AppFrame = ({ toolbar, footer, isPlain, children, ...header }) => {
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <View style={!isPlain && styles.top}>
           <FrameHeader isPlain={isPlain} {...header} />
-          {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+          {toolbar ? <Toolbar>{toolbar}</Toolbar> : null}
         </View>
         <OfflineBar />
         <View style={[styles.page, !isPlain && styles.content]}>{children}</View>

@@ -1,26 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../globalStyles';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-/** The whole screen, for a camera or a document, shown while mounted. Android's back button closes it. */
+/** The whole screen, for a camera or a document, shown while mounted. */
 export const DarkScreen = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
+    <Overlay label={title} onClose={onClose}>
       <StatusBar barStyle="light-content" />
       <View style={styles.screen}>
         <View style={[styles.screen, insets]}>
@@ -39,7 +34,7 @@ export const DarkScreen = ({ title, onClose, children }) => {
           {children}
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 };
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -8,17 +8,38 @@ import { Stack } from './Layout';
 import { Note } from './Note';
 import { Tap } from './Tap';
 import { Meta, Text, TextOr } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { MAX_FONT_SCALE } from './useFontScale';
 
 /** A control with its label above, and its error or hint below. */
-export const Labelled = ({ label, error, hint, grow, children }) => (
-  <Stack gap="tiny" grow={grow}>
-    <TextOr variant="meta" bold>
-      {label}
-    </TextOr>
-    {children}
-    {error ? <Note role="alert" icon="error" color="danger" text={error} /> : <Meta>{hint}</Meta>}
-  </Stack>
-);
+export const Labelled = ({ label, error, hint, grow, children }) => {
+  useAnnouncement(error);
+  return (
+    <Stack gap="tiny" grow={grow}>
+      <TextOr variant="meta" bold>
+        {label}
+      </TextOr>
+      {children}
+      {error ? <Note role="alert" icon="error" color="danger" text={error} /> : <Meta>{hint}</Meta>}
+    </Stack>
+  );
+};
+
+/**
+ * Shows a keystroke before its owner hands it back as `value`. In a sheet on iOS that takes a second
+ * render, and an input that is given its old text meanwhile loses the cursor's place.
+ */
+const useEcho = (value, onChange) => {
+  const [echo, setEcho] = useState(null);
+  useLayoutEffect(() => setEcho(null), [echo]);
+  return {
+    value: echo ?? value,
+    onChangeText: text => {
+      setEcho(text);
+      onChange(text);
+    },
+  };
+};
 
 /** A text input. `leading` and `trailing` hold a prefix, a unit or a button; the rest is TextInput's. */
 export const Field = ({
@@ -30,12 +51,14 @@ export const Field = ({
   leading,
   trailing,
   variant = 'bodyLarge',
+  value,
   onChange,
   onBlur,
   ...input
 }) => {
   const { fontFamily, fontSize } = useTheme().fonts[variant];
   const [isFocused, setIsFocused] = useState(false);
+  const typing = useEcho(value, onChange);
 
   return (
     <Labelled label={isLabelHidden ? null : label} error={error} hint={hint} grow={grow}>
@@ -47,7 +70,10 @@ export const Field = ({
           aria-label={label}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
-          onChangeText={onChange}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS keeps a field of several lines above the keyboard only if it does not scroll itself.
+          scrollEnabled={false}
+          {...typing}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

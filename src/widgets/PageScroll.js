@@ -11,8 +11,15 @@ export const PageScroll = ({ contentStyle, ...rest }) => (
   />
 );
 
-/** A tap works at once while the keyboard is up, and a hardware keyboard can scroll. */
-export const scrollBehaviour = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 };
+/**
+ * A tap works at once while the keyboard is up, a drag puts away an iPhone's number pad, which has
+ * no key for that, and a hardware keyboard can scroll.
+ */
+export const scrollBehaviour = {
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'interactive',
+  tabIndex: 0,
+};
 
 export const pageStyles = StyleSheet.create({
   column: {

@@ -1,32 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, spacing } from '../globalStyles';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
+import { Overlay } from './Overlay';
 import { scrollBehaviour } from './PageScroll';
 import { Text } from './Text';
 import { useIsTablet } from './useIsTablet';
 
-/**
- * A bottom sheet, or a dialog on a tablet, shown while mounted. Android's back button closes it.
- * iOS shows a second sheet only if it is rendered inside the first.
- */
+/** A bottom sheet, or a dialog on a tablet, shown while mounted. */
 export const Sheet = ({ title, tag, footer, isList, onClose, children }) => {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const isTablet = useIsTablet();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isTablet && styles.centred, { paddingTop: top + spacing.huge }]}
@@ -53,7 +44,7 @@ export const Sheet = ({ title, tag, footer, isList, onClose, children }) => {
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 };
 

@@ -1,6 +1,7 @@
 import { Text as PaperText, useTheme } from 'react-native-paper';
 
 import { colors } from '../globalStyles';
+import { MAX_FONT_SCALE } from './useFontScale';
 
 /** Text in a variant of the type scale and a colour by name. In a row it wraps rather than overflows. */
 export const Text = ({
@@ -17,6 +18,7 @@ export const Text = ({
   return (
     <PaperText
       variant={variant}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         { color: colors[color], flexShrink: 1 },
         align && { textAlign: align },

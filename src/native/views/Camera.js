@@ -23,7 +23,7 @@ const capture = async (output, scratch) => {
 };
 
 export const Camera = ({ scratch, ref, onStatus, label, style }) => {
-  const { hasPermission, requestPermission } = useCameraPermission();
+  const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const appState = useSyncExternalStore(watchAppState, () => AppState.currentState);
   const output = usePhotoOutput({ containerFormat: 'jpeg' });
   const report = useEffectEvent(onStatus);
@@ -32,11 +32,14 @@ export const Camera = ({ scratch, ref, onStatus, label, style }) => {
 
   useEffect(() => {
     if (hasPermission) return;
-    requestPermission().then(
-      isGranted => isGranted || report('denied'),
-      () => report('unavailable')
-    );
-  }, [hasPermission, requestPermission]);
+    // Even a request that shows nothing pauses an Android app, which closes the app lock again.
+    if (!canRequestPermission) report('denied');
+    else
+      requestPermission().then(
+        isGranted => isGranted || report('denied'),
+        () => report('unavailable')
+      );
+  }, [hasPermission, canRequestPermission, requestPermission]);
 
   return (
     <View accessible role="img" aria-label={label} style={style}>

@@ -1,9 +1,14 @@
+import { madeUpDevice } from './madeUpDevice.js';
+
 export const stopTracks = stream => stream.getTracks().forEach(track => track.stop());
 
 /** Gives `{stream}`, or the status that says why there is none. */
 export const openDevice = (constraints, deniedStatus) =>
   Promise.resolve()
     .then(() => navigator.mediaDevices.getUserMedia(constraints))
+    .catch(error =>
+      error.name === 'NotFoundError' ? madeUpDevice(constraints) : Promise.reject(error)
+    )
     .then(
       stream => ({ status: 'ready', stream }),
       error => ({ status: error.name === 'NotAllowedError' ? deniedStatus : 'unavailable' })

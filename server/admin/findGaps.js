@@ -1,6 +1,6 @@
 import { orderCode } from '../../rules/orders.js';
 import { addDays, after, before, DAY, indiaDate } from '../../rules/time.js';
-import { READING_LIFETIME } from '../../rules/weather.js';
+import { cityAround, READING_LIFETIME } from '../../rules/weather.js';
 import {
   countOrphanedBookings,
   listFailedRefunds,
@@ -31,11 +31,12 @@ const GAPS_BY_TYPE = {
   clinic: facilityGaps,
 };
 
-const partnerGaps = (partner, today) =>
+const partnerGaps = (partner, city, today) =>
   [
     ...GAPS_BY_TYPE[partner.type](partner),
     !partner.hasStaff && 'has nobody to answer for it: import staff',
     licenceGap(partner, today),
+    !cityAround(partner, [city]) && 'lies far outside the city: correct its lat and lon',
   ].map(gap => gap && `${partner.name} (${partner.code}) ${gap}.`);
 
 const orphanGap = ({ name, count }) =>
@@ -51,14 +52,14 @@ export const findGaps = async (db, cityId, now) => {
   const week = { now, until: after(now, 7 * DAY) };
   const partners = await surveyPartners(db, cityId, week);
   const doctors = await surveyDoctors(db, cityId, week);
-  const { hasConcierge, weatherAt } = await surveyCity(db, cityId);
+  const { hasConcierge, weatherAt, ...city } = await surveyCity(db, cityId);
   const lacks = wanted => !partners.some(({ type }) => type === wanted);
 
   return [
     lacks('pharmacy') && 'There is no pharmacy, and so no stock: import partners.',
     lacks('lab') && 'There is no lab: import partners.',
     doctors.length === 0 && 'There are no doctors, and so no slots: import doctors.',
-    ...partners.flatMap(partner => partnerGaps(partner, indiaDate(now))),
+    ...partners.flatMap(partner => partnerGaps(partner, city, indiaDate(now))),
     ...doctors.map(({ name, phone, hasSlots }) => !hasSlots && `${name} (${phone}) ${NO_SLOTS}.`),
     !hasConcierge && 'There is no concierge: import staff.',
     !(weatherAt > before(now, READING_LIFETIME)) &&

@@ -22,10 +22,11 @@ export const surveyDoctors = (db, cityId, days) =>
 
 export const surveyCity = (db, cityId) =>
   db.one(sql`
-    select
+    select lat, lon,
       exists (select from users where role = 'concierge' and city_id = ${cityId} and active)
         as has_concierge,
-      (select max(time) from weather where city_id = ${cityId} and not is_forecast) as weather_at`);
+      (select max(time) from weather where city_id = ${cityId} and not is_forecast) as weather_at
+    from cities where id = ${cityId}`);
 
 /** Upcoming bookings with a doctor or at a partner that has since been made inactive. */
 export const countOrphanedBookings = (db, cityId, now) =>

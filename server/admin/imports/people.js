@@ -1,9 +1,9 @@
 import { MAX_NAME_LENGTH } from '../../../rules/accounts.js';
 import { deleteSessionsOf } from '../../queries/sessions.js';
-import { mobile, text } from './cells/text.js';
+import { mobile, PHONE_ALIASES, text } from './cells/text.js';
 
 export const PERSON_COLUMNS = [
-  { heading: 'phone', aliases: ['mobile', 'phone no', 'mobile no'], read: mobile },
+  { heading: 'phone', aliases: PHONE_ALIASES, read: mobile },
   { heading: 'name', read: text(MAX_NAME_LENGTH) },
 ];
 

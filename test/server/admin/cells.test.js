@@ -7,7 +7,12 @@ import fc from 'fast-check';
 import { date, dateTime, dayFirst } from '../../../server/admin/imports/cells/dates.js';
 import { percent, price } from '../../../server/admin/imports/cells/numbers.js';
 import { anyPhone } from '../../../server/admin/imports/cells/text.js';
-import { closingTime, timeOfDay, weekdays } from '../../../server/admin/imports/cells/times.js';
+import {
+  closingTime,
+  openingTime,
+  timeOfDay,
+  weekdays,
+} from '../../../server/admin/imports/cells/times.js';
 import { readSheet } from '../../../server/admin/imports/readSheet.js';
 import { Refusal } from '../../../server/admin/Refusal.js';
 
@@ -47,6 +52,12 @@ test('times of day are read on either clock, but not as a bare hour', () => {
   reads(timeOfDay, 720, '12 pm', '12 noon');
   reads(closingTime, 1440, '12 am', '00:00', '24:00');
   refuses(timeOfDay, '5', '13 pm', '24:30', '9:75', '9.3', '0.25');
+});
+
+test('a session that could start at dawn or in the evening must say which', () => {
+  refuses(openingTime, '5:30', '6.00', '1:00:00');
+  reads(openingTime, 330, '05:30', '5:30 am');
+  reads(openingTime, 420, '7:00');
 });
 
 test('days are read as ranges and lists', () => {

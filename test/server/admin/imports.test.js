@@ -109,6 +109,13 @@ test('a title hides the separator neither of two columns nor of cells full of co
   assert.deepEqual([narrow.loaded, wordy.loaded], [1, 3]);
 });
 
+test('what an export puts around a value or after a row is not read as part of it', async () => {
+  await load('tests', 'code,name,kind', '007,Urea,test', '008,Iron,test', 'NA,Sodium,test');
+  const rows = ['="007",Urea,test,', `'008,Iron,test,,`, 'NA, "Sodium", test'];
+  const { loaded, added, changed } = await load('tests', 'code,name,kind', ...rows);
+  assert.deepEqual([loaded, added, changed], [3, 0, 0]);
+});
+
 test('a blank cell or an absent column keeps what is stored, and defaults are for new rows', async () => {
   await load('tests', 'code,name,kind,preparation,offer', 'T8,HbA1c,test,None needed,N');
   await load('tests', 'code,name,kind,offer', 'T8,Glycated haemoglobin,Test,', 'T9,ESR,TEST,');
@@ -167,6 +174,7 @@ test('bad catalogue rows are refused by line, and the rest load', async () => {
     ['N2,Unquoted,10 tablets,1,200,', /6 cells under 5 headings/],
     ['N3,,10 tablets,0,', /name is missing; mrp "0" is not a price/],
     ['8.9E+12,Barcode,10 tablets,25,', /rounded by a spreadsheet/],
+    ['N5,?????,10 tablets,25,', /lost its letters/],
     ['N4,#REF!,10 tablets,25,', /spreadsheet’s error/]
   );
   await assertRefusals(
@@ -189,7 +197,9 @@ test('bad catalogue rows are refused by line, and the rest load', async () => {
     ['PH1,lab,A,blr,L1,Street,9000010001,12.9,77.5', /type cannot change/],
     ['P2,lab,A,Mysuru,L1,Street,9000010001,12.9,77.5', /not a city/],
     ['P3,lab,A,blr,L1,Street,9000010001,77.5,12.9', /wrong way round/],
-    ['P4,lab,A,blr,N/A,Street,9000010001,12.9,77.5', /licence no is missing/]
+    ['P4,lab,A,blr,N/A,Street,9000010001,12.9,77.5', /licence no is missing/],
+    ['P5,pharmacy,A,blr,Nil,Street,9000010001,12.9,77.5', /licence no is missing/],
+    ['P6,pharmacy,A,blr,Applied for,Street,9000010001,12.9,77.5', /licence no is missing/]
   );
 });
 

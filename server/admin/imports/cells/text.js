@@ -6,12 +6,17 @@ import { refuse } from '../../Refusal.js';
 
 const MAX_CODE_LENGTH = 50;
 
-/** Without stray spaces, invisible marks, or the ".0" that some exports add to a phone or a code. */
+/**
+ * Without stray spaces, invisible marks, or what exports put around a value: quotation marks after
+ * a space, the guards of ="007" and '007, and the decimals of 9000012345.0.
+ */
 export const tidy = cell =>
   cell
+    .replace(/^(?: +|=)"([^"]*)" *$/, '$1')
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
+    .replace(/^'(?=[+\d])/, '')
     .replace(/^(\d+)\.0$/, '$1')
     .normalize();
 
@@ -37,6 +42,17 @@ const yesOrNo = cell => {
 
 /** An optional yes-or-no column. "NA" or a dash might mean no there, so neither counts as blank. */
 export const flagColumn = heading => ({ heading, optional: true, blank: /^$/, read: yesOrNo });
+
+/** A licence or a registration number. Whatever says that there is none counts as blank. */
+export const permitColumn = (heading, field, aliases) => ({
+  heading,
+  field,
+  aliases,
+  blank: /^([-–—.0]*|n[./ ]*a\.?|nill?|null|no|none|not .*|pending|awaited|applied.*)$/i,
+  read: text(100),
+});
+
+export const PHONE_ALIASES = ['phone no', 'phone number', 'mobile', 'mobile no', 'mobile number'];
 
 export const mobile = cell => readMobile(cell) ?? refuse('is not an Indian mobile number');
 

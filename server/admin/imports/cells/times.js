@@ -17,6 +17,12 @@ export const timeOfDay = cell => {
   return minutes <= MINUTES_A_DAY ? minutes : refuse('is not a time, such as 9 am or 17:30');
 };
 
+/** An evening clinic writes "5:30 to 8:30", which must not put slots on sale at dawn. */
+export const openingTime = cell =>
+  /^[1-6][:.][\d:]+$/.test(withLatinDigits(cell))
+    ? refuse('could be before or after noon: add am or pm')
+    : timeOfDay(cell);
+
 /** Midnight ends a day here. */
 export const closingTime = cell => timeOfDay(cell) || MINUTES_A_DAY;
 

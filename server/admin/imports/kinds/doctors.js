@@ -3,7 +3,7 @@ import { listSpecialtyNames, lockStoredRows, upsertRows } from '../../../queries
 import { refuse } from '../../Refusal.js';
 import { rupees, whole } from '../cells/numbers.js';
 import { knownPartnerOf } from '../cells/references.js';
-import { flagColumn, spelledOneWay, text } from '../cells/text.js';
+import { flagColumn, permitColumn, spelledOneWay, text } from '../cells/text.js';
 import { fieldOf } from '../fieldOf.js';
 import { mergeRows } from '../mergeRows.js';
 import { heldByAnotherRole, PERSON_COLUMNS, signOutInactive } from '../people.js';
@@ -19,12 +19,7 @@ const PROFILE_COLUMNS = [
     aliases: ['speciality'],
     prepare: async tx => spelledOneWay(text(100), await listSpecialtyNames(tx)),
   },
-  {
-    heading: 'registration no',
-    field: 'registrationNo',
-    aliases: ['registration number', 'reg no'],
-    read: text(100),
-  },
+  permitColumn('registration no', 'registrationNo', ['registration number', 'reg no']),
   {
     heading: 'partner',
     field: 'partnerId',

@@ -7,7 +7,10 @@ import { refuse } from '../../Refusal.js';
 import { whole } from '../cells/numbers.js';
 import { knownPartnerOf } from '../cells/references.js';
 import { choice } from '../cells/text.js';
-import { closingTime, timeOfDay, weekdays } from '../cells/times.js';
+import { closingTime, openingTime, weekdays } from '../cells/times.js';
+
+const slotMinutes = cell =>
+  whole(SLOT_MINUTES.min, SLOT_MINUTES.max)(cell.replace(/ ?min(ute)?s?\.?$/i, ''));
 
 const knownOwner = async (tx, cells) => {
   const doctors = await findDoctorsByPhones(tx, cells.map(readMobile));
@@ -45,9 +48,9 @@ export const kind = {
   columns: [
     { heading: 'owner', field: 'ownerId', prepare: knownOwner },
     { heading: 'days', read: weekdays },
-    { heading: 'from', field: 'fromMinute', read: timeOfDay },
+    { heading: 'from', field: 'fromMinute', read: openingTime },
     { heading: 'to', field: 'toMinute', read: closingTime },
-    { heading: 'minutes', read: whole(SLOT_MINUTES.min, SLOT_MINUTES.max) },
+    { heading: 'minutes', read: slotMinutes },
     { heading: 'mode', read: choice(SLOT_MODES) },
     { heading: 'seats', optional: true, read: whole(1, MAX_SEATS) },
   ],

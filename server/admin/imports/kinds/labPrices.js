@@ -10,7 +10,7 @@ export const kind = tableKind({
   key: ['partnerId', 'testId'],
   columns: [
     { heading: 'partner', field: 'partnerId', prepare: knownPartnerOf('lab') },
-    { heading: 'test', field: 'testId', prepare: knownTest },
+    { heading: 'test', field: 'testId', blank: /^$/, prepare: knownTest },
     { heading: 'mrp', field: 'mrpPaise', read: price },
     { heading: 'discount', field: 'discountPct', read: percent(MAX_LAB_DISCOUNT_PCT) },
     ...['available', 'offer'].map(flagColumn),

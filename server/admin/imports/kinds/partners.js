@@ -1,7 +1,15 @@
 import { refuse } from '../../Refusal.js';
 import { date, dayFirst } from '../cells/dates.js';
 import { knownCity } from '../cells/references.js';
-import { anyPhone, choice, code, flagColumn, text } from '../cells/text.js';
+import {
+  anyPhone,
+  choice,
+  code,
+  flagColumn,
+  permitColumn,
+  PHONE_ALIASES,
+  text,
+} from '../cells/text.js';
 import { tableKind } from '../mergeRows.js';
 import { assertNotSwapped, POSITION_COLUMNS } from '../places.js';
 
@@ -19,14 +27,9 @@ export const kind = tableKind({
     { heading: 'type', read: partnerType },
     { heading: 'name', read: text(200) },
     { heading: 'city', field: 'cityId', prepare: knownCity },
-    {
-      heading: 'licence no',
-      field: 'licenceNo',
-      aliases: ['license no', 'licence number', 'license number'],
-      read: text(100),
-    },
+    permitColumn('licence no', 'licenceNo', ['license no', 'licence number', 'license number']),
     { heading: 'address', read: text(500) },
-    { heading: 'phone', read: anyPhone },
+    { heading: 'phone', aliases: PHONE_ALIASES, read: anyPhone },
     ...POSITION_COLUMNS,
     {
       heading: 'licence expiry',

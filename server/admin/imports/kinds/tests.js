@@ -6,7 +6,8 @@ export const kind = tableKind({
   table: 'labTests',
   key: ['code'],
   columns: [
-    { heading: 'code', read: code },
+    // NA is sodium.
+    { heading: 'code', blank: /^-*$/, read: code },
     { heading: 'name', read: text(200) },
     { heading: 'kind', read: choice(['test', 'scan']) },
     { heading: 'preparation', optional: true, read: text(1000) },

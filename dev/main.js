@@ -1,18 +1,17 @@
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { createServer } from '../server/createServer.js';
 import { migrate } from '../server/database/migrate.js';
+import { sql } from '../server/database/sql.js';
 import { serve, stopOnSignal } from '../server/serve.js';
 import { loadEnvironment, SettingsError } from '../server/settings.js';
 import { loadDemo } from './demo/loadDemo.js';
+import { keepTeleconsultsOpen } from './demo/openTeleconsults.js';
 import { TEST_LOGINS } from './demo/testLogins.js';
 import { letBrowsersDownload } from './previewOptions.js';
-import {
-  developmentDatabaseUrl,
-  ensureDatabase,
-  nameOfDatabase,
-  NoPostgresError,
-} from './server/databases.js';
+import { developmentDatabaseUrl, ensureDatabase, nameOfDatabase } from './server/databases.js';
+import { choosePorts } from './server/ports.js';
 import { startStandIns } from './server/startStandIns.js';
 import { startPreview } from './startPreview.js';
 
@@ -28,11 +27,21 @@ ${Object.values(TEST_LOGINS)
   .join('\n')}
 `;
 
+/** The database outlives a clone, but its records' files lie in that clone's .data folder. */
+const warnOfMissingFiles = async ({ database }, databaseName) => {
+  if (!(await database.value(sql`select exists (select from records)`))) return;
+  console.warn(
+    `The records in ${databaseName} will not open, since .data does not hold their files. ` +
+      'For a fresh demo, drop that database or name another in DATABASE_URL.'
+  );
+};
+
 const start = async () => {
   const { HOST, PORT, PREVIEW_PORT, LOG_LEVEL, TURN_URLS, TURN_SECRET } = loadEnvironment();
-  const [port, previewPort] = [PORT || '4000', PREVIEW_PORT || '5173'];
+  const ports = await choosePorts({ HOST, PORT, PREVIEW_PORT });
   const databaseName = nameOfDatabase(developmentDatabaseUrl());
   const dataPath = fileURLToPath(new URL(`../.data/${databaseName}`, import.meta.url));
+  const isNewClone = !existsSync(dataPath);
 
   const {
     services,
@@ -42,33 +51,34 @@ const start = async () => {
     {
       DATABASE_URL: await ensureDatabase(databaseName),
       HOST,
-      PORT: port,
-      PUBLIC_URL: `http://localhost:${port}`,
+      PORT: String(ports.api),
+      PUBLIC_URL: `http://localhost:${ports.api}`,
       FILES_DIR: dataPath,
       LOG_LEVEL: LOG_LEVEL || 'warn',
       TURN_URLS,
       TURN_SECRET,
     },
-    { port: Number(port) + 100, ledgerFile: `${dataPath}-processor.json` }
+    { port: ports.processor, ledgerFile: `${dataPath}-processor.json` }
   );
   await migrate(services.settings.databaseUrl);
+  if (isNewClone) await warnOfMissingFiles(services, databaseName);
 
   const server = await createServer(services);
   letBrowsersDownload(server);
   await loadDemo({ ...server.context, ...standIns });
+  keepTeleconsultsOpen(server.context);
   const stopServer = await serve(server);
-  const preview = await startPreview(server, Number(previewPort));
+  const preview = await startPreview(server, ports.preview);
 
   stopOnSignal(async () => {
     await preview.close();
     await stopServer();
     await stopStandIns();
   });
-  console.log(welcome(`http://localhost:${previewPort}`, services.settings.publicUrl));
+  console.log(welcome(`http://localhost:${ports.preview}`, services.settings.publicUrl));
 };
 
 await start().catch(error => {
-  const isExplained = error instanceof NoPostgresError || error instanceof SettingsError;
-  console.error(isExplained ? error.message : error);
+  console.error(error instanceof SettingsError ? error.message : error);
   process.exit(1);
 });

@@ -1,9 +1,12 @@
 import { runJobs } from './runJobs.js';
+import { blameSetting } from './settings.js';
 
 /** Listens and runs the jobs. The function that it gives lets work under way end, then closes. */
 export const serve = async server => {
   const { settings, database } = server.context;
-  await server.listen({ host: settings.host, port: settings.port });
+  await server
+    .listen({ host: settings.host, port: settings.port })
+    .catch(blameSetting('HOST and PORT'));
   const stopJobs = await runJobs(server.context);
 
   return async () => {

@@ -6,6 +6,13 @@ const camelCase = name => name.toLowerCase().replace(/_(.)/g, (_, letter) => let
 
 export class SettingsError extends Error {}
 
+/** For a setting that is well formed but fails when used, such as a port that is taken. */
+export const blameSetting =
+  name =>
+  ({ message, code }) => {
+    throw new SettingsError(`Kushal cannot use ${name}: ${message || code}.`);
+  };
+
 /** The environment, then `.env` for whatever it leaves unset. */
 export const loadEnvironment = () => {
   if (existsSync('.env')) process.loadEnvFile('.env');

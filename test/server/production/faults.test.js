@@ -185,5 +185,7 @@ test('after the faults, each reminder that fell due goes out', async t => {
 
   assert.equal(due.length, 4 * SLOTS_A_ROUND);
   await eventually(() => due.every(({ phone }) => reminders().some(({ to }) => to === phone)));
+  // The kill and the cut can each repeat the one message that a server had under way.
+  assert.ok(reminders().length <= due.length + 1 + servers.length);
   t.diagnostic(`${due.length} reminders due, ${reminders().length} sent`);
 });

@@ -36,11 +36,17 @@ export const deploy = async overrides => {
   env.RAZORPAY_API_URL = processor.apiUrl;
 
   const servers = [];
+  /** `npm start`, with some settings changed. */
+  const run = changes => {
+    const server = runScript(folder, { ...env, ...changes }, 'start');
+    servers.push(server);
+    return server;
+  };
+
   const start = async port => {
     const PORT = String(port ?? (await freePort()));
     const origin = `http://127.0.0.1:${PORT}`;
-    const server = { ...runScript(folder, { ...env, PORT }, 'start'), port: PORT, origin };
-    servers.push(server);
+    const server = { ...run({ PORT }), port: PORT, origin };
     await eventually(() => httpClient(origin).get('/health')).catch(cause => {
       throw new Error(`The server did not start: ${server.printed()}`, { cause });
     });
@@ -66,5 +72,5 @@ export const deploy = async overrides => {
 
   const admin = (...args) =>
     runScript(folder, { DATABASE_URL: env.DATABASE_URL }, 'admin', ...args).ended;
-  return { databaseName, env, gateway, processor, start, signIn, admin };
+  return { databaseName, env, gateway, processor, run, start, signIn, admin };
 };

@@ -13,7 +13,8 @@ export const useWalletChoice = (totalPaise = 0) => {
   return {
     balance,
     sharePaise,
-    useWallet: walletPaise > 0,
+    // It stays on when a try whose reply was lost has spent the balance, so the retry is the same request.
+    useWallet: isOn,
     walletPaise,
     payablePaise: totalPaise - walletPaise,
     onChange: setIsOn,

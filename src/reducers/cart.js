@@ -4,6 +4,8 @@ import { MAX_ORDER_LINES } from '../../rules/medicines';
 
 const initialState = {
   lines: [],
+  // What the cart held before an order was repeated, which may be for another patient.
+  setAside: [],
   partnerId: null,
   memberId: null,
   addressId: null,
@@ -26,24 +28,39 @@ const lineOf = ({ medicineId, name, strength, packSize, sale, qty, monthly }) =>
 
 const isLike = line => other => other.medicineId === line.medicineId;
 
+const without = (lines, others) => lines.filter(line => !others.some(isLike(line)));
+
+/** The cart for the next order: what the pharmacy lacked, then what was set aside. */
+const cartAfter = ({ lines, setAside, addressId }, ordered) => {
+  const waiting = [...without(lines, ordered), ...setAside];
+  return {
+    ...initialState,
+    addressId,
+    lines: waiting.slice(0, MAX_ORDER_LINES),
+    setAside: waiting.slice(MAX_ORDER_LINES),
+  };
+};
+
 export const cart = createSlice({
   name: 'cart',
   initialState,
   reducers: {
     /** Adds or changes a line. A `qty` of 0 removes it. */
     lineSet: (state, { payload: line }) => {
+      if (line.qty === 0) {
+        const lines = without(state.lines, [line]);
+        if (lines.length > 0) return { ...state, lines };
+        return { ...cartAfter(state, [line]), memberId: state.repeated ? null : state.memberId };
+      }
       const at = state.lines.findIndex(isLike(line));
       state.lines[at < 0 ? state.lines.length : at] = lineOf(line);
-      state.lines = state.lines.filter(({ qty }) => qty > 0);
-      if (state.lines.length === 0)
-        Object.assign(state, { partnerId: null, prescription: null, repeated: null });
+      state.setAside = without(state.setAside, [line]);
     },
     choiceMade: (state, { payload }) => ({ ...state, ...payload }),
-    orderRepeated: (state, { payload: order }) => ({
+    orderRepeated: ({ lines, setAside }, { payload: order }) => ({
       ...initialState,
-      lines: [...order.items.map(lineOf), ...state.lines]
-        .filter((line, at, all) => all.findIndex(isLike(line)) === at)
-        .slice(0, MAX_ORDER_LINES),
+      lines: order.items.map(lineOf).filter((line, at, all) => all.findIndex(isLike(line)) === at),
+      setAside: without([...setAside, ...lines], order.items),
       memberId: order.memberId,
       prescription: order.prescriptionRecordId && {
         id: order.prescriptionRecordId,
@@ -51,12 +68,7 @@ export const cart = createSlice({
       },
       repeated: { address: order.address, partnerId: order.partnerId },
     }),
-    /** What the pharmacy lacked stays. */
-    linesOrdered: ({ lines, addressId }, { payload: ordered }) => ({
-      ...initialState,
-      addressId,
-      lines: lines.filter(line => !ordered.some(isLike(line))),
-    }),
+    linesOrdered: (state, { payload: ordered }) => cartAfter(state, ordered),
   },
 });
 

@@ -10,7 +10,7 @@ const noteFor = ({ balancePaise, spendablePaise, waitingPaise }) => {
 };
 
 /** A checkout's switch for paying with cash back, from `useWalletChoice`. Nothing with no balance. */
-export const WalletSwitch = ({ balance, sharePaise, useWallet, onChange }) => {
+export const WalletSwitch = ({ balance, sharePaise, walletPaise, onChange }) => {
   const { t } = useTranslation('wallet', { keyPrefix: 'switch' });
   if (!(balance?.balancePaise > 0)) return null;
 
@@ -21,7 +21,7 @@ export const WalletSwitch = ({ balance, sharePaise, useWallet, onChange }) => {
         icon="wallet"
         title={t('title')}
         subtitle={t(noteFor(balance), amounts)}
-        value={useWallet}
+        value={walletPaise > 0}
         disabled={sharePaise === 0}
         onChange={onChange}
       />

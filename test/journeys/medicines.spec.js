@@ -2,7 +2,8 @@ import { makeCity, makePartner, makePatient } from '../support/make.js';
 import { makeAddress, makeMedicine } from '../support/makeCatalogue.js';
 import { makeOrder, makeShop } from '../support/makeOrders.js';
 import { makeRecord, pdfSaying } from '../support/makeRecords.js';
-import { expect, TABLET, test } from './support/journey.js';
+import { expect, test } from './support/journey.js';
+import { openPayPage } from './support/openPayPage.js';
 
 const TELMORA = {
   name: 'Telmora 40',
@@ -11,22 +12,13 @@ const TELMORA = {
   sale: 'prescription',
 };
 
-const payAndLeave = async (person, label) => {
-  const [payPage] = await Promise.all([
-    person.page.context().waitForEvent('page'),
-    person.tap(label),
-  ]);
-  await payPage.waitForLoadState();
-  return payPage.url();
-};
-
 test('acceptance check 2: a monthly and a regular ₹100 line come to ₹155', async ({
   open,
   world,
 }) => {
   const { pharmacy, patient, chemist } = await makeShop(world);
   await makeMedicine(world, { ...TELMORA, stockedBy: [pharmacy] });
-  await makeMedicine(world, { name: 'Calvera D3', stockedBy: [pharmacy] });
+  const calvera = await makeMedicine(world, { name: 'Calvera D3', stockedBy: [pharmacy] });
   const meera = await open(patient);
 
   await meera.tap(/^Medicines/);
@@ -59,23 +51,24 @@ test('acceptance check 2: a monthly and a regular ₹100 line come to ₹155', a
   });
 
   await test.step('a total that has changed is shown before any money is taken', async () => {
-    const suma = await open(chemist, { viewport: TABLET });
-    await suma.openTab('Stock');
-    await suma.tap(/printed MRP of Calvera D3/);
-    await suma.type('Printed MRP', 'Rs. 110/-');
-    await suma.tap('Save');
-    await suma.sees('₹110');
-
+    await chemist.patch(`/stock/${calvera.id}`, { mrpPaise: 11000 });
     await meera.tap('Pay ₹155');
     await meera.sees('The total has changed');
     expect((await patient.get('/orders')).items).toEqual([]);
   });
 
-  const payUrl = await payAndLeave(meera, 'Pay ₹163');
-  expect((await patient.get('/orders')).items).toMatchObject([
-    { payUrl, totalPaise: 16300, address: '14, 9th Cross, Bengaluru 560011' },
-  ]);
-  await meera.sees(/^Order K-/);
+  await test.step('with the processor down, the order waits on its own page', async () => {
+    world.processor.fail();
+    await meera.tap('Pay ₹163');
+    await meera.sees('We keep trying');
+    world.processor.recover();
+    await meera.returnToApp();
+    const { page } = await openPayPage(meera, 'Pay now · ₹163');
+    expect((await patient.get('/orders')).items).toMatchObject([
+      { payUrl: page.url(), totalPaise: 16300, address: '14, 9th Cross, Bengaluru 560011' },
+    ]);
+  });
+
   await meera.tap('Back');
   await meera.tap(/^Medicines/);
   await expect(meera.control('Add Telmora 40')).toBeVisible();
@@ -126,7 +119,7 @@ test('the cart outlasts a restart, airplane mode and a change of city', async ({
   await meera.tap('Checkout');
   await meera.sees('Offer unavailable');
   await meera.sees('Not in this order');
-  await payAndLeave(meera, 'Pay ₹100');
+  await openPayPage(meera, 'Pay ₹100');
 
   await meera.tap('Back');
   await meera.tap(/^Medicines/);
@@ -156,6 +149,6 @@ test('a repeat order takes three taps from Home to the payment page', async ({ o
 
   await meera.tap(/^Medicines/);
   await meera.tap('Order again: Telmora 40');
-  const payUrl = await payAndLeave(meera, 'Pay ₹150');
-  expect((await patient.get('/orders')).items[0]).toMatchObject({ ...wanted, payUrl });
+  const { page } = await openPayPage(meera, 'Pay ₹150');
+  expect((await patient.get('/orders')).items[0]).toMatchObject({ ...wanted, payUrl: page.url() });
 });

@@ -29,6 +29,11 @@ tour('finding medicines', async ({ open }) => {
   await capture(meera, 'medicine', { withStates: true });
   await meera.tap(/^Add to cart/);
   await capture(meera, 'medicines-results');
+
+  await meera.type(SEARCH, '');
+  await meera.tap(/^Order again: Sandhira/);
+  await meera.sees('Kept for your next order');
+  await capture(meera, 'checkout-repeat');
 });
 
 tour('cart and checkout', async ({ open }) => {

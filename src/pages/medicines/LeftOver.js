@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { isCounterOnly } from '../../../rules/medicines';
-import { lineSet } from '../../reducers/cart';
+import { isCounterOnly, MAX_ORDER_LINES } from '../../../rules/medicines';
+import { lineSet, selectCart } from '../../reducers/cart';
 import { Card } from '../../widgets/Card';
 import { IconButton } from '../../widgets/IconButton';
 import { Row } from '../../widgets/Row';
@@ -12,14 +12,15 @@ const reasonFor = medicine => {
   return medicine?.offers.length > 0 ? 'cart.elsewhere' : 'notStocked';
 };
 
-/** The lines that the chosen pharmacy cannot fill, each with the reason. */
+/** The lines that the chosen pharmacy cannot fill, each with the reason, and those set aside. */
 export const LeftOver = ({ priced: { lines, prices, quote } }) => {
   const { t } = useTranslation('medicines');
   const dispatch = useDispatch();
+  const { setAside } = useSelector(selectCart);
   const left = lines.filter(
     line => !quote?.items.some(item => item.medicineId === line.medicineId)
   );
-  if (left.length === 0) return null;
+  if (left.length + setAside.length === 0) return null;
 
   return (
     <Card isList title={t('cart.left')} meta={t('cart.leftHint')}>
@@ -35,6 +36,23 @@ export const LeftOver = ({ priced: { lines, prices, quote } }) => {
               label={t('cart.remove', { name: line.name })}
               onPress={() => dispatch(lineSet({ ...line, qty: 0 }))}
             />
+          }
+        />
+      ))}
+      {setAside.map(line => (
+        <Row
+          key={line.medicineId}
+          title={line.name}
+          subtitle={t('cart.setAside')}
+          trailing={
+            lines.length < MAX_ORDER_LINES && (
+              <IconButton
+                icon="add"
+                color="primaryText"
+                label={t('cart.add', { name: line.name })}
+                onPress={() => dispatch(lineSet(line))}
+              />
+            )
           }
         />
       ))}

@@ -48,13 +48,13 @@ export const useCheckout = () => {
   const wallet = useWalletChoice(quote?.totalPaise ?? 0);
   const { submit, problem } = useSubmit(usePlaceOrderMutation());
 
-  const showOrder = ({ id, items, payUrl }) => {
+  const showOrder = ({ id, payUrl }) => {
     const [tabs] = navigation.getState().routes;
     navigation.reset({
       index: 1,
       routes: [tabs, { name: SCREENS.order, params: { orderId: id } }],
     });
-    dispatch(linesOrdered(items));
+    dispatch(linesOrdered(quote.items));
     if (payUrl) device.openLink(payUrl);
   };
 
@@ -70,6 +70,8 @@ export const useCheckout = () => {
       useWallet: wallet.useWallet,
     });
     if (order) return showOrder(order);
+    // The processor is down, but the order is made, and its page waits for the link.
+    if (error.details?.orderId) return showOrder({ id: error.details.orderId });
 
     // The saved prescription may have been deleted since it was attached.
     if (['not_found', 'wrong_prescription'].includes(error.code)) prescription.detach();

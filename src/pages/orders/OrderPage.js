@@ -19,14 +19,19 @@ import { useLiveOrder } from './useLiveOrder';
 const OrderBill = ({ order }) => {
   const { t } = useTranslation('orders');
   const { status, walletPaise } = order;
-  if (status === 'pending_payment') {
-    return <Bill itemised bill={order} walletPaise={walletPaise} totalLabel={t('toPay')} />;
-  }
+  const isUnpaid = status === 'pending_payment';
   return (
     <>
-      <Bill itemised bill={order} totalLabel={t(isUnfulfilled(order) ? 'total' : 'paid')} />
+      {isUnpaid ? (
+        <Bill itemised bill={order} walletPaise={walletPaise} totalLabel={t('toPay')} />
+      ) : (
+        <Bill itemised bill={order} totalLabel={t(isUnfulfilled(order) ? 'total' : 'paid')} />
+      )}
       {walletPaise > 0 && (
-        <Note icon="wallet" text={t('fromWallet', { amount: formatRupees(walletPaise) })} />
+        <Note
+          icon="wallet"
+          text={t(isUnpaid ? 'walletHeld' : 'fromWallet', { amount: formatRupees(walletPaise) })}
+        />
       )}
     </>
   );

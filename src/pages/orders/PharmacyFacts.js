@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDial } from '../../hooks/useDial';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
-import { useServices } from '../../services/ServicesContext';
 import { Card } from '../../widgets/Card';
 import { Facts } from '../../widgets/Facts';
 import { Stack } from '../../widgets/Layout';
@@ -13,7 +13,7 @@ export const PharmacyFacts = ({ order: { partner, member, address } }) => {
   const { t } = useTranslation('orders');
   const format = useFormat();
   const now = useNow();
-  const { device } = useServices();
+  const dial = useDial();
 
   return (
     <Card isList title={partner.name}>
@@ -31,7 +31,7 @@ export const PharmacyFacts = ({ order: { partner, member, address } }) => {
         title={t('call')}
         trailing={format.phone(partner.phone)}
         hasChevron={false}
-        onPress={() => device.openLink(`tel:${partner.phone}`)}
+        onPress={() => dial(partner.phone)}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDial } from '../../hooks/useDial';
 import { useFormat } from '../../localization/useFormat';
-import { useServices } from '../../services/ServicesContext';
 import { dotted } from '../../utilities/dotted';
 import { Facts } from '../../widgets/Facts';
 import { Stack } from '../../widgets/Layout';
@@ -11,7 +11,7 @@ import { Row } from '../../widgets/Row';
 export const CustomerFacts = ({ order: { member, contact, address }, now }) => {
   const { t } = useTranslation('pharmacy');
   const format = useFormat();
-  const { device } = useServices();
+  const dial = useDial();
   const patient =
     member?.name &&
     dotted(format.nameAndAge(member, now), member.sex && t(`common:sexes.${member.sex}`));
@@ -38,7 +38,7 @@ export const CustomerFacts = ({ order: { member, contact, address }, now }) => {
           title={person.name ? t('call', { name: format.firstName(person) }) : t('callCustomer')}
           trailing={format.phone(person.phone)}
           hasChevron={false}
-          onPress={() => device.openLink(`tel:${person.phone}`)}
+          onPress={() => dial(person.phone)}
         />
       ))}
     </>

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ORDER_STAGES } from '../../../rules/orders';
 import { useOrdersInfiniteQuery } from '../../api/orders';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
@@ -10,9 +11,9 @@ import { useUser } from '../../hooks/useUser';
 import { dotted } from '../../utilities/dotted';
 import { AppFrame } from '../../widgets/AppFrame';
 import { EmptyState } from '../../widgets/EmptyState';
+import { ListTools } from '../../widgets/ListTools';
 import { PagedTable } from '../../widgets/PagedList';
 import { SplitView } from '../../widgets/SplitView';
-import { OrderFilters } from './OrderFilters';
 import { OrderPane } from './OrderPane';
 import { useOrderColumns } from './useOrderColumns';
 
@@ -26,6 +27,12 @@ export const OrdersPage = () => {
   const q = useSettled(search.trim());
   const query = useOrdersInfiniteQuery({ stage, q }, usePolling());
   useRefreshOnReturn(query);
+
+  const counts = query.data?.pages[0].counts;
+  const stages = [undefined, ...Object.keys(ORDER_STAGES)].map(value => {
+    const name = value ?? 'all';
+    return { value, label: t(`stages.${name}`) + (counts ? ` (${counts[name]})` : '') };
+  });
 
   // A phone's sheet would otherwise cover the prescription that was opened from it.
   const detail = useIsFocused() && selectedId && (
@@ -44,12 +51,9 @@ export const OrdersPage = () => {
           <EmptyState icon="orders" tone="info" title={t('hint.title')} text={t('hint.text')} />
         }
       >
-        <OrderFilters
-          counts={query.data?.pages[0].counts}
-          stage={stage}
-          search={search}
-          onStage={setStage}
-          onSearch={setSearch}
+        <ListTools
+          filter={{ label: t('show'), options: stages, value: stage, onChange: setStage }}
+          search={{ label: t('search'), value: search, onChange: setSearch }}
         />
         <PagedTable
           query={query}

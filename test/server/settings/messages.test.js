@@ -15,6 +15,7 @@ import { createSmtpMail } from '../../../server/services/smtpMail.js';
 import { freePort } from '../../support/freePort.js';
 import { makeCity, makeDoctor, makePartner, makePatient } from '../../support/make.js';
 import { makeVisit } from '../../support/makeAppointments.js';
+import { makeOrder, makeShop } from '../../support/makeOrders.js';
 import { makeTeleconsult, makeTelePair } from '../../support/makeTeleconsults.js';
 import { worldForFile } from '../../support/worldForFile.js';
 
@@ -118,6 +119,20 @@ test('a call to join is sent while the room is open, and not after', async () =>
     await world.runJobs();
     assert.equal(templatesTo(sms, phone).filter(name => name === 'call_ready').length, 1);
   }
+});
+
+test('an order that was never paid lapses with a notice, and no SMS', async () => {
+  const { patient, pharmacy } = await makeShop(world);
+  await makeOrder(world, patient, pharmacy, { status: 'pending_payment' });
+  clock.advance(HOUR);
+  await world.runJobs();
+  await world.runJobs();
+
+  assert.deepEqual(
+    (await patient.get('/notices')).items.map(({ kind }) => kind),
+    ['order_unpaid']
+  );
+  assert.deepEqual(templatesTo(sms, patient.phone), []);
 });
 
 test('an e-mail address counts only with the code that was sent to it', async () => {

@@ -18,7 +18,7 @@ export const appointmentProblems = {
   slot_needs_payment: {
     status: 409,
     en: 'That time is for a teleconsult, which is paid for first. Book it as a teleconsult.',
-    hi: 'यह समय टेलीकंसल्ट का है, जिसका भुगतान पहले होता है। इसे टेलीकंसल्ट के रूप में बुक करें।',
+    hi: 'यह समय टेली-परामर्श का है, जिसका भुगतान पहले होता है। इसे टेली-परामर्श के रूप में बुक करें।',
   },
   slot_of_another: {
     status: 409,
@@ -38,7 +38,7 @@ export const appointmentProblems = {
   terms_changed: {
     status: 409,
     en: 'The price or the offer has just changed. Check it and book again.',
-    hi: 'क़ीमत या ऑफ़र अभी बदला है। देखकर फिर बुक करें।',
+    hi: 'दाम या ऑफ़र अभी बदला है। देखकर फिर बुक करें।',
   },
   member_busy: {
     status: 409,

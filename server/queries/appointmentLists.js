@@ -3,14 +3,17 @@ import { before, indiaDate } from '../../rules/time.js';
 import { selectPage } from '../database/paging.js';
 import { sql, when } from '../database/sql.js';
 import { ownedBy, selectAppointmentsFor } from './appointmentViews.js';
+import { mentions } from './mentions.js';
 import { onDate } from './onDate.js';
 
 const OPEN = sql`a.status in ('booked', 'confirmed')`;
 
 const upcoming = now => sql`(${OPEN} and a.start >= ${before(now, RUNNING_LATE)})`;
 
-const forPatientNamed = text =>
-  sql`strpos((select lower(name) from members where id = a.member_id), lower(trim(${text}))) > 0`;
+// A number is also typed with a 0 in place of its +91.
+const NAME_AND_PHONES = sql`concat_ws(' ',
+  (select concat_ws(' ', name, phone, replace(phone, '+91', '0')) from members where id = a.member_id),
+  (select concat_ws(' ', phone, replace(phone, '+91', '0')) from users where id = a.user_id))`;
 
 /** What lies ahead comes soonest first, and history latest first. */
 export const listAppointments = (db, caller, filters, now) => {
@@ -30,7 +33,7 @@ export const listAppointments = (db, caller, filters, now) => {
       ${when(kind, sql`and a.kind = ${kind}`)}
       ${when(memberId, sql`and a.member_id = ${memberId}`)}
       ${when(doctorId, sql`and a.doctor_id = ${doctorId}`)}
-      ${when(q, sql`and ${forPatientNamed(q)}`)}`,
+      ${mentions(NAME_AND_PHONES, q)}`,
     { by: { start: sql`a.start`, id: sql`a.id` }, descending: !isAhead, after, limit }
   );
 };

@@ -25,11 +25,11 @@ const profile = (filters, now) => sql`
     from partners where id = d.partner_id and active) place) as partner`;
 
 const matching = (filters, now) => {
-  const { specialty, words, date, availableNow } = filters;
+  const { specialty, patterns, date, availableNow } = filters;
   const text = sql`lower(concat_ws(' ', d.name, d.specialty, p.name))`;
   return sql`
     ${when(specialty, sql`and lower(d.specialty) = lower(${specialty})`)}
-    ${when(words.length, sql`and ${text} like all(${words.map(word => `%${word}%`)})`)}
+    ${when(patterns.length, sql`and ${text} ~ all(${patterns})`)}
     ${when(availableNow, sql`and ${isFreeNow(now)}`)}
     ${when(date, sql`and ${nextSlot(filters, now)} is not null`)}`;
 };

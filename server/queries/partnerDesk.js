@@ -1,16 +1,8 @@
 import { selectPage } from '../database/paging.js';
 import { assignments, rowValues, sql, when } from '../database/sql.js';
+import { mentions } from './mentions.js';
 
 const BY_NAME = { name: sql`name`, id: sql`id` };
-
-/** Each word that was typed is somewhere in the text, in any order and letter case. */
-const mentions = (text, q = '') =>
-  when(
-    q.trim(),
-    sql`and not exists (
-      select from unnest(${q.trim().split(/\s+/)}::text[]) word
-      where strpos(lower(${text}), lower(word)) = 0)`
-  );
 
 export const findPartner = (db, id) => db.one(sql`select * from partners where id = ${id}`);
 

@@ -49,14 +49,20 @@ export const nextSeat = (db, time) =>
 export const setTimeBlocked = (db, time, blocked) =>
   db.run(sql`update slots set blocked = ${blocked} where ${seatsOf(time)}`);
 
-export const deleteFreeSlots = (db, ids) =>
-  db.run(sql`delete from slots where id = any(${ids}) and not booked`);
+const withdraw = which => sql`
+  with gone as (delete from slots where ${which} and not booked returning id, owner_id, start)
+  insert into withdrawn_slots select * from gone`;
 
-export const deleteFreeOneOffs = (db, time) =>
-  db.run(sql`delete from slots where ${seatsOf(time)} and one_off and not booked`);
+export const deleteFreeSlots = (db, ids) => db.run(withdraw(sql`id = any(${ids})`));
 
-export const deleteFreeSlotsBefore = (db, ownerId, instant) =>
-  db.run(sql`delete from slots where owner_id = ${ownerId} and start < ${instant} and not booked`);
+export const deleteFreeOneOffs = (db, time) => db.run(withdraw(sql`${seatsOf(time)} and one_off`));
+
+export const deleteFreeSlotsBefore = (db, ownerId, instant) => {
+  const past = sql`owner_id = ${ownerId} and start < ${instant}`;
+  return db.run(sql`
+    with forgotten as (delete from withdrawn_slots where ${past})
+    delete from slots where ${past} and not booked`);
+};
 
 /** The live appointments on these slots. A slot held for a teleconsult has none. */
 export const listBookingsOn = (db, slotIds) =>

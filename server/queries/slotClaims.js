@@ -13,7 +13,10 @@ export const takeSeat = (tx, slotId, now) =>
       order by seat.seat limit 1 for no key update of seat)
     returning id, owner_type, owner_id, start, ends_at, mode`);
 
+/** Knows a withdrawn slot too, so that a stale tap is told that the time has gone. */
 export const findSlotTime = (db, id) =>
-  db.one(sql`select owner_id, start from slots where id = ${id}`);
+  db.one(sql`
+    select owner_id, start from slots where id = ${id}
+    union all select owner_id, start from withdrawn_slots where id = ${id}`);
 
 export const freeSlot = (tx, id) => tx.run(sql`update slots set booked = false where id = ${id}`);

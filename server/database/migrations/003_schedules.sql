@@ -70,3 +70,11 @@ create table slots (
     exclude using gist (owner_id with =, tstzrange(start, ends_at) with &&)
     where (owner_type = 'doctor')
 ) with (fillfactor = 90);
+
+-- Slots that staff removed while a picker may still show them. They are kept until their day ends.
+create table withdrawn_slots (
+  id uuid primary key,
+  owner_id uuid not null,
+  start timestamptz not null
+);
+create index on withdrawn_slots (owner_id, start);

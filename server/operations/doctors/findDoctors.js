@@ -8,12 +8,7 @@ import {
   listSpecialties,
 } from '../../queries/doctorSearch.js';
 import { findOrigin } from '../findOrigin.js';
-
-/** People type "Dr." before a name, and "cardiologist" for Cardiology. */
-const searchWords = (text = '') =>
-  (text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [])
-    .filter(word => word !== 'dr' && word !== 'doctor')
-    .map(word => word.replace(/(?<=.{4})(ist|ician)s?$/, ''));
+import { searchPatterns } from './searchPatterns.js';
 
 /** Teleconsults cover every city, and visits default to the caller's. */
 const cityToSearch = (caller, { mode, cityId }) => {
@@ -38,7 +33,7 @@ export const searchDoctors = async ({ database, clock }, caller, query) => {
     cityId,
     origin,
     specialty: query.specialty?.trim(),
-    words: searchWords(query.q),
+    patterns: searchPatterns(query.q),
   };
   const list = cityId ? listDoctorsNear : listDoctorsByName;
   const { items, next } = await list(database, filters, clock.now());

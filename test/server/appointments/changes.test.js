@@ -171,6 +171,8 @@ test('lists put what is ahead soonest first and history latest first, a page at 
     ids[0],
     ids[3],
   ]);
+  const byPhone = `/appointments?when=open&q=0${patient.phone.slice(3, 8)} ${patient.phone.slice(8)}`;
+  assert.deepEqual(await listed(desk, byPhone, 'id'), [ids[0], ids[2], ids[3]]);
   assert.deepEqual(await listed(desk, '/appointments?q=%25', 'id'), []);
 });
 

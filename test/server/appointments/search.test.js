@@ -62,10 +62,15 @@ test('a doctor is found by name, specialty or hospital, as people type them', as
     'q=cardiologists',
     'q=champavan',
     'specialty=cardiology',
+    'q=heart specialist',
+    'q=दिल का डॉक्टर',
   ]) {
     assert.deepEqual(await names(`mode=in_person&${query}`), [anjali.name], query);
   }
-  assert.deepEqual(await names('q=paediatrician'), ['Dr Farhan']);
+  for (const q of ['paediatrician', 'Pediatricians', 'child doctor', 'far ped']) {
+    assert.deepEqual(await names(`q=${q}`), ['Dr Farhan'], q);
+  }
+  assert.deepEqual(await names('q=han'), []);
 });
 
 test('pages of doctors hold each one once', async () => {

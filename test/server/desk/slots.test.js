@@ -79,6 +79,23 @@ for (const zone of ['UTC', 'America/Los_Angeles']) {
   });
 }
 
+test('a stale tap on a slot that new hours or leave removed is refused as taken', async () => {
+  const { patient, schedule } = await makeDesk(hoursFrom(10, 11));
+  const [ten, halfPast] = await schedule.free(MONDAY);
+  const [, tuesday] = await schedule.free('2027-01-12');
+  const { id } = await bookSlot(patient, halfPast);
+  await schedule.setHours(hoursFrom(10.5, 11));
+  await schedule.addLeave('2027-01-12');
+
+  const taken = { status: 409, code: 'slot_taken' };
+  await assert.rejects(bookSlot(patient, ten), taken);
+  await assert.rejects(
+    patient.post(`/appointments/${id}/reschedule`, { slotId: tuesday.id }),
+    taken
+  );
+  await assert.rejects(bookSlot(patient, { id: crypto.randomUUID() }), { status: 404 });
+});
+
 test('a slot that has started is not offered, and a video slot is offered for audio', async () => {
   const { schedule } = await makeDesk([
     ...hoursFrom(8.5, 10),

@@ -21,12 +21,14 @@ test('acceptance check 4: completing a ₹600 visit puts +₹200 in the wallet, 
   world,
 }) => {
   const { desk, doctor, patient } = await makeHospital(world, { feePaise: 60000 });
-  const { id } = await makeVisit(world, patient, doctor);
+  const { id } = await makeVisit(world, patient, doctor, { status: 'confirmed' });
   const [kiran, meera] = await Promise.all([open(desk), open(patient)]);
+  await meera.sees('Next appointment');
+  await meera.openTab('Wallet');
+  await meera.openTab('Bookings');
 
   await kiran.tap(/^Meera Nadkar/);
   await kiran.sees('₹600');
-  await kiran.tap('Confirm');
   await kiran.tap('Mark completed');
 
   await test.step('the reply is lost, so the desk completes it again', async () => {
@@ -55,6 +57,14 @@ test('acceptance check 4: completing a ₹600 visit puts +₹200 in the wallet, 
   expect((await patient.get('/wallet')).items).toMatchObject([
     { amountPaise: 20000, reason: 'opd_cashback', appointmentId: id },
   ]);
+
+  await test.step('the other tabs have caught up too', async () => {
+    await meera.openTab('Bookings');
+    await meera.sees('No upcoming appointments');
+    await meera.openTab('Home');
+    await meera.sees('Namaste');
+    await meera.doesNotSee('Next appointment');
+  });
 });
 
 test('a lab visit is priced, booked, confirmed, looked after, reported and followed up', async ({

@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from '../../dev/demo/testLogins.js';
-import { MINUTE } from '../../rules/time.js';
+import { after, DAY, MINUTE } from '../../rules/time.js';
 import { updateAppointment } from '../../server/queries/appointments.js';
-import { makeHospital } from '../support/makeAppointments.js';
+import { makeHospital, makeVisit } from '../support/makeAppointments.js';
 import { makeTeleconsult } from '../support/makeTeleconsults.js';
 import { capture } from './support/capture.js';
 import { tour } from './support/tour.js';
@@ -30,6 +30,21 @@ tour('the Bookings tab and a visit', async ({ open }) => {
   await capture(meera, 'bookings-past');
   await meera.tap(/ for /);
   await capture(meera, 'appointment-past');
+});
+
+tour('a visit that the desk never answers', async ({ open, world }) => {
+  const { doctor, patient } = await makeHospital(world);
+  const { start } = await makeVisit(world, patient, doctor);
+  const meera = await open(patient);
+  await meera.tap(/for Meera/);
+  await meera.sees('This time is yours');
+  await capture(meera, 'appointment-booked');
+
+  world.clock.set(after(start, DAY));
+  await meera.returnToApp();
+  await meera.sees('The desk has not closed this visit');
+  await meera.sees('Book again');
+  await capture(meera, 'appointment-unclosed');
 });
 
 tour('a teleconsult, its refund and an empty Bookings tab', async ({ open, world }) => {

@@ -28,7 +28,6 @@ for (const [size, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }))
     await kiran.sees('By the desk · Doctor is not available');
     await kiran.tapOnPhone('Close');
 
-    await kiran.tap('Upcoming');
     await kiran.shoot('desk-bookings', withStates);
     await kiran.tap(/Raghav Nadkar/);
     await kiran.shoot('desk-confirmed');

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { isOpen } from '../../../rules/appointments';
-import { useAppointmentQuery } from '../../api/appointments';
+import { isOpen, isUpcoming } from '../../../rules/appointments';
+import { useAppointment } from '../../hooks/useAppointment';
 import { useFollowUp } from '../../hooks/useFollowUp';
 import { useNow } from '../../hooks/useNow';
-import { usePolling } from '../../hooks/usePolling';
-import { withKnown } from '../../utilities/withKnown';
 import { AppFrame } from '../../widgets/AppFrame';
 import { FollowUpOffers } from '../../widgets/FollowUpOffers';
 import { Loaded, shownData } from '../../widgets/Loaded';
@@ -16,25 +14,27 @@ import { ChangeFooter } from './ChangeFooter';
 import { ConciergeTasks } from './ConciergeTasks';
 import { Documents } from './Documents';
 import { RebookButton } from './RebookButton';
-import { Cancellation, StatusHistory } from './StatusHistory';
+import { Standing } from './Standing';
+import { StatusHistory } from './StatusHistory';
 import { Summary } from './Summary';
 
 const Details = ({ appointment, now }) => {
   const { t } = useTranslation('appointments');
   const followUp = useFollowUp(appointment);
   const { kind, status, labTest, refunds, documents, tasks } = appointment;
-  const isAhead = isOpen(appointment);
+  const isAhead = isUpcoming(appointment, now);
+  const mayBeOver = status === 'completed' || (isOpen(appointment) && !isAhead);
 
   return (
     <>
-      {status === 'cancelled' && <Cancellation appointment={appointment} />}
+      <Standing appointment={appointment} now={now} />
       <Summary appointment={appointment} now={now} />
       {isAhead && labTest?.preparation ? (
         <Callout title={t('preparation')} text={labTest.preparation} />
       ) : null}
       <RefundProgress refunds={refunds} />
       {documents.length > 0 && <Documents documents={documents} now={now} />}
-      {status === 'completed' && <FollowUpOffers kind={kind} onPick={followUp} />}
+      {mayBeOver && <FollowUpOffers kind={kind} onPick={followUp} />}
       {tasks.length > 0 && <ConciergeTasks tasks={tasks} />}
       <StatusHistory appointment={appointment} now={now} />
       {isAhead && <FollowUpOffers kind={kind} onPick={followUp} />}
@@ -47,9 +47,9 @@ export const AppointmentPage = ({ route }) => {
   const { t } = useTranslation('appointments');
   const now = useNow();
   const { appointmentId, known } = route.params;
-  const query = withKnown(useAppointmentQuery(appointmentId, usePolling()), known);
+  const query = useAppointment(appointmentId, known);
   const appointment = shownData(query);
-  const Footer = appointment && isOpen(appointment) ? ChangeFooter : RebookButton;
+  const Footer = appointment && isUpcoming(appointment, now) ? ChangeFooter : RebookButton;
 
   return (
     <AppFrame

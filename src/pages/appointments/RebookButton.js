@@ -10,12 +10,12 @@ export const RebookButton = ({ appointment: { status, doctorId, labTestId, membe
   const { t } = useTranslation('appointments');
   const { navigate } = useNavigation();
   const isOnline = useIsOnline();
-  const tookPlace = status === 'completed';
+  const fellThrough = status === 'cancelled' || status === 'no_show';
 
   return (
     <Button
-      kind={tookPlace ? 'outlined' : 'filled'}
-      label={t(tookPlace ? 'bookAgain' : 'rebook')}
+      kind={fellThrough ? 'filled' : 'outlined'}
+      label={t(fellThrough ? 'rebook' : 'bookAgain')}
       disabled={!isOnline}
       onPress={() =>
         doctorId

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../localization/useFormat';
 import { Card } from '../../widgets/Card';
-import { Callout } from '../../widgets/Note';
 import { Timeline } from '../../widgets/StepTrail';
 
 const TO_COME = { booked: ['confirmed', 'completed'], confirmed: ['completed'] };
@@ -27,19 +26,5 @@ export const StatusHistory = ({ appointment, now }) => {
     <Card title={t('timeline.title')}>
       <Timeline steps={[...past, ...ahead]} />
     </Card>
-  );
-};
-
-/** Who cancelled and why. A person's reason is their own words, and Kushal's is a code. */
-export const Cancellation = ({ appointment }) => {
-  const { t } = useTranslation('appointments');
-  const { byRole, reason } = appointment.events.find(({ status }) => status === 'cancelled');
-  return (
-    <Callout
-      tone={byRole === 'patient' ? 'info' : 'danger'}
-      icon="leave"
-      title={t(`cancelledBy.${byRole}`)}
-      text={byRole === 'system' ? t([`systemReasons.${reason}`, 'systemReasons.other']) : reason}
-    />
   );
 };

@@ -6,10 +6,10 @@ import { isOpen } from '../../../rules/appointments';
 import { SECOND } from '../../../rules/time';
 import { colors } from '../../globalStyles';
 import { useDial } from '../../hooks/useDial';
+import { useDirections } from '../../hooks/useDirections';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
-import { useServices } from '../../services/ServicesContext';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
 import { Button } from '../../widgets/Button';
 import { cardStyles } from '../../widgets/Card';
@@ -35,19 +35,14 @@ const CallActions = ({ appointment }) => {
   );
 };
 
-const PlaceActions = ({ place: { name, phone, lat, lon } }) => {
+const PlaceActions = ({ place }) => {
   const { t } = useTranslation('appointments');
-  const { device } = useServices();
+  const showTheWay = useDirections();
   const dial = useDial();
   return (
     <Inline>
-      <Button
-        grow
-        icon="directions"
-        label={t('directions')}
-        onPress={() => device.openDirections({ lat, lon, label: name })}
-      />
-      <Button grow icon="call" label={t('callDesk')} onPress={() => dial(phone)} />
+      <Button grow icon="directions" label={t('directions')} onPress={() => showTheWay(place)} />
+      <Button grow icon="call" label={t('callDesk')} onPress={() => dial(place.phone)} />
     </Inline>
   );
 };

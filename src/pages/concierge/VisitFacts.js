@@ -1,30 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDial } from '../../hooks/useDial';
+import { useDirections } from '../../hooks/useDirections';
 import { useFormat } from '../../localization/useFormat';
-import { useServices } from '../../services/ServicesContext';
+import { addressOf } from '../../utilities/addressOf';
 import { dotted } from '../../utilities/dotted';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
 import { Button } from '../../widgets/Button';
 import { Facts } from '../../widgets/Facts';
 import { Inline, Stack } from '../../widgets/Layout';
 import { Text } from '../../widgets/Text';
-import { useToast } from '../../widgets/Toast';
 import { TwoLines } from '../../widgets/TwoLines';
 
 export const VisitFacts = ({ visit, now }) => {
   const { t } = useTranslation('concierge');
   const format = useFormat();
-  const { device } = useServices();
   const dial = useDial();
-  const toast = useToast();
+  const showTheWay = useDirections();
   const { partner, patientPhone, contactName, contactPhone } = visit;
   const phone = patientPhone ?? contactPhone;
 
-  const showTheWay = async () => {
-    const { lat, lon, name: label } = partner;
-    if (!(await device.openDirections({ lat, lon, label }))) toast(t('noMaps'));
-  };
   const when = (
     <Inline wrap>
       <Text bold>{format.moment(visit.start, now)}</Text>
@@ -39,13 +34,7 @@ export const VisitFacts = ({ visit, now }) => {
           { label: t('facts.when'), value: when },
           {
             label: t('facts.where'),
-            value: (
-              <TwoLines
-                bold={false}
-                title={partner.name}
-                subtitle={dotted(partner.address, partner.locality)}
-              />
-            ),
+            value: <TwoLines bold={false} title={partner.name} subtitle={addressOf(partner)} />,
           },
           { label: t('facts.doctor'), value: visit.doctorName },
           patientPhone && { label: t('facts.phone'), value: format.phone(patientPhone) },
@@ -61,7 +50,12 @@ export const VisitFacts = ({ visit, now }) => {
       />
       <Inline align="stretch">
         {phone && <Button grow icon="call" label={t('call')} onPress={() => dial(phone)} />}
-        <Button grow icon="directions" label={t('directions')} onPress={showTheWay} />
+        <Button
+          grow
+          icon="directions"
+          label={t('directions')}
+          onPress={() => showTheWay(partner)}
+        />
       </Inline>
     </Stack>
   );

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { isOpen } from '../../../rules/appointments';
 import { takesDocuments } from '../../../rules/records';
-import { useAppointmentQuery } from '../../api/appointments';
+import { useAppointment } from '../../hooks/useAppointment';
 import { useDial } from '../../hooks/useDial';
-import { usePolling } from '../../hooks/usePolling';
 import { useVisitMoves } from '../../hooks/useVisitMoves';
 import { SCREENS } from '../../screenNames';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
@@ -22,7 +21,7 @@ export const BookingPane = ({ known, onClose }) => {
   const { t } = useTranslation('desk');
   const { navigate } = useNavigation();
   const dial = useDial();
-  const booking = useAppointmentQuery(known.id, usePolling()).currentData ?? known;
+  const booking = useAppointment(known.id, known).data;
   const moves = useVisitMoves(booking);
   // On a phone this is a sheet, which would cover the page that it opens.
   if (!useIsFocused()) return null;

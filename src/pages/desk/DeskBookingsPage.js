@@ -16,17 +16,18 @@ import { NothingHere } from './NothingHere';
 import { useBookingColumns } from './useBookingColumns';
 import { useSearch } from './useSearch';
 
+// Active holds all that the desk has yet to close, so a visit left open yesterday leads the list.
 const VIEWS = {
+  active: () => ({ when: 'open' }),
   new: () => ({ status: 'booked' }),
   today: now => ({ date: indiaDate(now) }),
-  upcoming: () => ({ when: 'upcoming' }),
   past: () => ({ when: 'past' }),
 };
 
 export const DeskBookingsPage = () => {
   const { t } = useTranslation('desk');
   const now = useNow();
-  const [view, setView] = useState('new');
+  const [view, setView] = useState('active');
   const [selected, setSelected] = useState(null);
   const { search, q } = useSearch(t('search.patient'));
   const query = useAppointmentsInfiniteQuery({ ...VIEWS[view](now), q }, usePolling());

@@ -5,9 +5,9 @@ import { openDates } from '../../../../rules/schedules';
 import { useSpecialtiesQuery } from '../../../api/doctors';
 import { useFormat } from '../../../localization/useFormat';
 import { Chip } from '../../../widgets/Chip';
-import { CitySheet } from '../../../widgets/CitySheet';
 import { Inline } from '../../../widgets/Layout';
 import { OptionSheet } from '../../../widgets/Options';
+import { CityChip } from '../CityChip';
 
 const Filter = ({ icon, title, values, value, labelOf, onChange }) => {
   const [isOpen, setIsOpen] = useState(false);
@@ -45,7 +45,6 @@ export const DoctorFilters = ({
   const { t } = useTranslation('booking');
   const format = useFormat();
   const { data: specialties = [] } = useSpecialtiesQuery({ mode, cityId: cityChoice.cityId });
-  const cityName = cityChoice.city?.name;
 
   return (
     <>
@@ -58,17 +57,7 @@ export const DoctorFilters = ({
           labelOf={name => name ?? t('search.anySpecialty')}
           onChange={name => onChange({ specialty: name })}
         />
-        {mode === 'in_person' && cityName && (
-          <Chip
-            grow
-            opensList
-            icon="place"
-            label={cityName}
-            aria-label={`${t('search.city')}, ${cityName}`}
-            onPress={cityChoice.open}
-          />
-        )}
-        <CitySheet choice={cityChoice} />
+        {mode === 'in_person' && <CityChip grow choice={cityChoice} />}
       </Inline>
       <Inline>
         <Filter

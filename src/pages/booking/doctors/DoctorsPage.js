@@ -8,7 +8,7 @@ import { useSettled } from '../../../hooks/useSettled';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
 import { Button } from '../../../widgets/Button';
-import { CityPrompt } from '../../../widgets/CitySheet';
+import { CityPage } from '../../../widgets/CityPage';
 import { DoctorCard } from '../../../widgets/DoctorCard';
 import { EmptyState } from '../../../widgets/EmptyState';
 import { SearchField } from '../../../widgets/SearchField';
@@ -59,13 +59,7 @@ export const DoctorsPage = ({ navigation, route }) => {
       mode: doctor.nextSlot?.mode ?? (filters.mode === 'tele' ? 'video' : 'in_person'),
     });
 
-  if (needsCity) {
-    return (
-      <AppFrame title={t('title')}>
-        <CityPrompt choice={cityChoice} />
-      </AppFrame>
-    );
-  }
+  if (needsCity) return <CityPage title={t('title')} choice={cityChoice} />;
   return (
     <AppFrame
       title={t('title')}

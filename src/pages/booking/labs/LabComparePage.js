@@ -8,7 +8,8 @@ import { useFormat } from '../../../localization/useFormat';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
 import { Button } from '../../../widgets/Button';
-import { CityPrompt, CitySheet } from '../../../widgets/CitySheet';
+import { CityPage } from '../../../widgets/CityPage';
+import { CitySheet } from '../../../widgets/CitySheet';
 import { EmptyState } from '../../../widgets/EmptyState';
 import { Loaded, shownData } from '../../../widgets/Loaded';
 import { Note } from '../../../widgets/Note';
@@ -29,15 +30,12 @@ export const LabComparePage = ({ navigation, route }) => {
   const [chosenId, setChosenId] = useState(null);
 
   const { test = known, items: offers = [], distanceFrom } = shownData(query) ?? {};
-  const chosen = offers.find(({ partnerId }) => partnerId === chosenId) ?? offers[0];
+  const chosen =
+    offers.find(({ partnerId }) => partnerId === chosenId) ??
+    offers.find(({ nextSlot }) => nextSlot) ??
+    offers[0];
 
-  if (!search.cityId) {
-    return (
-      <AppFrame title={t('labs.compare')}>
-        <CityPrompt choice={cityChoice} />
-      </AppFrame>
-    );
-  }
+  if (!search.cityId) return <CityPage title={t('labs.compare')} choice={cityChoice} />;
 
   const footer = chosen && (
     <>

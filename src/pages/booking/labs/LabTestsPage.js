@@ -7,12 +7,13 @@ import { useSettled } from '../../../hooks/useSettled';
 import { useFormat } from '../../../localization/useFormat';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
-import { CityPrompt } from '../../../widgets/CitySheet';
+import { CityPage } from '../../../widgets/CityPage';
 import { EmptyState } from '../../../widgets/EmptyState';
-import { Stack } from '../../../widgets/Layout';
+import { Inline, Stack } from '../../../widgets/Layout';
 import { PagedList } from '../../../widgets/PagedList';
 import { SearchField } from '../../../widgets/SearchField';
 import { Text, TextOr } from '../../../widgets/Text';
+import { CityChip } from '../CityChip';
 import { LabSteps } from './LabSteps';
 import { TestCard } from './TestCard';
 
@@ -39,6 +40,8 @@ export const LabTestsPage = ({ navigation, route }) => {
   const [text, setText] = useState('');
   const query = useLabTestsInfiniteQuery({ q: useSettled(text.trim()), cityId }, { skip: !cityId });
 
+  if (!cityId) return <CityPage title={t('title')} choice={cityChoice} />;
+
   const card = ({ offers, ...test }) => (
     <TestCard
       test={test}
@@ -50,7 +53,7 @@ export const LabTestsPage = ({ navigation, route }) => {
       }
     />
   );
-  const toolbar = cityId && (
+  const toolbar = (
     <>
       <LabSteps step="test" />
       <SearchField label={t('search')} value={text} onChange={setText} />
@@ -59,15 +62,19 @@ export const LabTestsPage = ({ navigation, route }) => {
 
   return (
     <AppFrame title={t('title')} toolbar={toolbar}>
-      {cityId ? (
-        <PagedList
-          query={query}
-          renderItem={card}
-          empty={<EmptyState icon="lab" title={t('noTests')} text={t('noTestsText')} />}
-        />
-      ) : (
-        <CityPrompt choice={cityChoice} />
-      )}
+      <PagedList
+        query={query}
+        header={
+          <Inline>
+            <Text grow variant="h4">
+              {t('atAccredited')}
+            </Text>
+            <CityChip choice={cityChoice} />
+          </Inline>
+        }
+        renderItem={card}
+        empty={<EmptyState icon="lab" title={t('noTests')} text={t('noTestsText')} />}
+      />
     </AppFrame>
   );
 };

@@ -40,8 +40,7 @@ export const SlotFooter = ({
 
   return (
     <>
-      {/* To the user, a slot that staff have removed is one that has gone. */}
-      <ProblemCard problem={problem?.code === 'not_found' ? { code: 'slot_taken' } : problem} />
+      <ProblemCard problem={problem} />
       {children}
       <Button
         kind="filled"

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { hasStarted } from '../../../../rules/appointments';
 import { useSlotDaysQuery, useSlotsQuery } from '../../../api/slots';
 import { useNow } from '../../../hooks/useNow';
+import { useRefreshOnReturn } from '../../../hooks/useRefreshOnReturn';
 
 /**
  * The day and the time being picked from `{ ownerType, ownerId, mode }`, for a `SlotPicker`. It opens
@@ -22,16 +23,26 @@ export const useSlotChoice = (owner, preferredDate) => {
   const isLater = days ? laterDates.includes(wantedDate) : Boolean(wantedDate);
   const later = useSlotsQuery({ ...owner, date: wantedDate }, { skip: !isLater });
   const queries = isLater ? [month, later] : [month];
+  const query = {
+    error: queries.find(({ error }) => error)?.error,
+    refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
+  };
+  useRefreshOnReturn(query);
+
+  // When the day's last time passes with the picker open, it moves on to the next day with room.
+  const slots = (isLater ? later.currentData : firstSlots)?.filter(each => !hasStarted(each, now));
+  const hasRunOut = Boolean(firstDate) && slots?.length === 0;
+  const { refetch: recountDays } = month;
+  useEffect(() => {
+    if (hasRunOut) recountDays();
+  }, [hasRunOut, recountDays]);
 
   return {
     now,
     days,
     date: isLater ? wantedDate : firstDate,
-    slots: (isLater ? later.currentData : firstSlots)?.filter(each => !hasStarted(each, now)),
-    query: {
-      error: queries.find(({ error }) => error)?.error,
-      refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
-    },
+    slots,
+    query,
     slot,
     pickSlot: setSlot,
     pickDate: date => {

@@ -20,7 +20,7 @@ import { Tap } from '../../widgets/Tap';
 import { Meta, Text } from '../../widgets/Text';
 import { MonthlyToggle } from './MonthlyToggle';
 import { PackStepper } from './PackStepper';
-import { Sellers } from './Sellers';
+import { otherOffers, OtherPrices, Sellers } from './Sellers';
 import { useCartLine } from './useCartLine';
 
 const MonthlyStrip = ({ offer, line, onChange }) => {
@@ -73,6 +73,7 @@ export const MedicineCard = memo(({ medicine }) => {
   const navigation = useNavigation();
   const { line, change } = useCartLine(medicine);
   const canOrder = isOrderable(medicine);
+  const others = otherOffers(medicine.offers).map(offer => offerWhen(offer, line?.monthly));
 
   return (
     <Card
@@ -110,6 +111,7 @@ export const MedicineCard = memo(({ medicine }) => {
           )}
         </Inline>
       </Stack>
+      {canOrder && others.length > 0 && <OtherPrices offers={others} />}
     </Card>
   );
 });

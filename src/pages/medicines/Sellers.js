@@ -1,56 +1,49 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatRupees } from '../../localization/formatRupees';
+import { dotted } from '../../utilities/dotted';
 import { Icon } from '../../widgets/Icon';
 import { Inline, Stack } from '../../widgets/Layout';
-import { Meta } from '../../widgets/Text';
+import { Meta, Text } from '../../widgets/Text';
 
-const MOST_PRICES = 4;
-const MOST_NAMES = 3;
+const MOST_OTHERS = 3;
 
-const byPrice = offers => {
-  const groups = new Map();
-  for (const offer of offers) {
-    const price = `${offer.pricePaise} ${offer.discountPct}`;
-    groups.set(price, [...(groups.get(price) ?? []), offer]);
-  }
-  return [...groups.values()];
+const isOnTermsOf = best => offer =>
+  offer.pricePaise === best.pricePaise && offer.discountPct === best.discountPct;
+
+/** Of offers that come cheapest first, those on other terms than the first. */
+export const otherOffers = offers => offers.filter(offer => !isOnTermsOf(offers[0])(offer));
+
+/** The pharmacies that have a medicine at its best price. */
+export const Sellers = ({ offers }) => {
+  const { t } = useTranslation('medicines', { keyPrefix: 'search' });
+  const more = offers.filter(isOnTermsOf(offers[0])).length - 1;
+  return (
+    <Inline align="flex-start">
+      <Icon name="pharmacy" size={18} color="muted" />
+      <Meta grow>{t(more > 0 ? 'atSeveral' : 'at', { name: offers[0].partnerName, more })}</Meta>
+    </Inline>
+  );
 };
 
-/** Which pharmacies have a medicine and, wherever they differ, at what price. */
-export const Sellers = ({ offers }) => {
+export const OtherPrices = ({ offers }) => {
   const { t } = useTranslation('medicines');
-  const groups = byPrice(offers);
-
-  const lineOf = group => {
-    const [{ partnerId, pricePaise, discountPct }] = group;
-    const names = group
-      .slice(0, MOST_NAMES)
-      .map(({ partnerName }) => partnerName)
-      .join(', ');
-    const more = group.length - MOST_NAMES;
-    const differs = groups.length > 1;
-    return (
-      <Inline key={partnerId} align="flex-start">
-        <Icon name="pharmacy" size={18} color="muted" />
-        <Stack grow>
-          <Meta>{more > 0 ? t('search.andMore', { names, more }) : names}</Meta>
-          <Meta color="warn">{differs && !discountPct && t('common:price.offerUnavailable')}</Meta>
-        </Stack>
-        <Meta bold color="ink">
-          {differs && formatRupees(pricePaise)}
-        </Meta>
-      </Inline>
-    );
-  };
-
+  const unseen = offers.length - MOST_OTHERS;
   return (
-    <>
-      {groups.slice(0, MOST_PRICES).map(lineOf)}
-      <Meta color="primaryText">
-        {groups.length > MOST_PRICES &&
-          t('search.morePrices', { count: groups.length - MOST_PRICES })}
-      </Meta>
-    </>
+    <Stack gap="tiny" padding="medium">
+      {offers.slice(0, MOST_OTHERS).map(({ partnerId, partnerName, discountPct, pricePaise }) => (
+        <Inline key={partnerId} align="flex-start">
+          <Text grow variant="caption" color="muted">
+            {dotted(partnerName, discountPct === 0 && t('common:price.offerUnavailable'))}
+          </Text>
+          <Text variant="caption" bold>
+            {formatRupees(pricePaise)}
+          </Text>
+        </Inline>
+      ))}
+      <Text variant="caption" color="muted">
+        {unseen > 0 && t('search.morePrices', { count: unseen })}
+      </Text>
+    </Stack>
   );
 };

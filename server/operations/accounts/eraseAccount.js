@@ -19,17 +19,17 @@ const eraseAccount = async (tx, id, at) => {
 
   const cancel = { status: 'cancelled', by: { role: 'system' }, at };
   for (const order of await listOpenOrders(tx, id)) await moveOrder(tx, order, cancel);
-  for (const visit of await listOpenAppointments(tx, id)) await moveAppointment(tx, visit, cancel);
+  for (const visit of await listOpenAppointments(tx, id)) {
+    await moveAppointment(tx, visit, { ...cancel, reason: 'account_deleted' });
+  }
 
   await eraseUser(tx, id);
   await mailAboutDeletion(tx, user, { template: 'deletion_done', nextAttemptAt: at });
 };
 
 export const eraseDueAccounts = async ({ database, clock, log }) => {
-  for (const { id } of await listDeletionsAskedBefore(
-    database,
-    before(clock.now(), DELETION_GRACE)
-  )) {
+  const due = await listDeletionsAskedBefore(database, before(clock.now(), DELETION_GRACE));
+  for (const { id } of due) {
     await database
       .transaction(tx => eraseAccount(tx, id, clock.now()))
       .catch(err => log.error({ err }, 'An erasure will be tried again'));

@@ -135,11 +135,9 @@ test('an account with a row in every table is erased, and only its money stays',
     [40000, 40000],
   ]);
   assert.equal(await database.value(sql`select count(*) from slots where booked`), 0);
-  assert.ok(
-    (await town.desk.get('/appointments')).items.every(
-      ({ member, status }) => !member && status === 'cancelled'
-    )
-  );
+  const { items: visits } = await town.desk.get('/appointments');
+  assert.ok(visits.every(({ member, status }) => !member && status === 'cancelled'));
+  assert.ok(visits.some(({ events }) => events.at(-1).reason === 'account_deleted'));
 });
 
 test('a request revokes shares at once, and withdrawing it keeps the account', async () => {

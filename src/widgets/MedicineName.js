@@ -13,7 +13,7 @@ export const contentsOf = ({ salt, strength, packSize }) =>
 export const MedicineName = ({ medicine: { name, sale }, ...text }) => {
   const { t } = useTranslation('medicines');
   return (
-    <Inline>
+    <Inline wrap>
       <Text {...text}>{name}</Text>
       {sale !== 'otc' && (
         <Inline>

@@ -9,7 +9,7 @@ import { Inline } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
 import { Row } from '../../widgets/Row';
 import { StatusTag } from '../../widgets/StatusTag';
-import { Meta } from '../../widgets/Text';
+import { Meta, Text } from '../../widgets/Text';
 
 /** Past orders, due refills first. One tap leads to checkout. */
 export const BuyAgain = () => {
@@ -28,7 +28,11 @@ export const BuyAgain = () => {
             key={order.id}
             aria-label={dotted(t('label', { names }), order.refillDue && t('due'))}
             leading={<Leaf size={40} icon={order.refillDue ? 'monthly' : 'history'} />}
-            title={names}
+            title={
+              <Text bold numberOfLines={2}>
+                {names}
+              </Text>
+            }
             onPress={() => orderAgain(order)}
           >
             <Inline wrap>

@@ -29,18 +29,18 @@ export const CartLine = ({ line }) => {
 
   return (
     <Stack gap="small" padding="medium">
-      <Inline align="flex-start">
-        <Stack grow>
-          <MedicineName medicine={line} bold />
-          <Meta>{contentsOf(line)}</Meta>
-        </Stack>
-        {isPriced && (
-          <Inline align="baseline">
-            <Meta struck>{line.discountPct > 0 && formatRupees(lineListedPaise(line))}</Meta>
-            <Text variant="h3">{formatRupees(lineTotalPaise(line))}</Text>
-          </Inline>
-        )}
-      </Inline>
+      <Stack>
+        <Inline align="flex-start">
+          <Stack grow>
+            <MedicineName medicine={line} bold />
+          </Stack>
+          <Text variant="h3">{isPriced && formatRupees(lineTotalPaise(line))}</Text>
+        </Inline>
+        <Inline align="flex-start">
+          <Meta grow>{contentsOf(line)}</Meta>
+          <Meta struck>{line.discountPct > 0 && formatRupees(lineListedPaise(line))}</Meta>
+        </Inline>
+      </Stack>
       <Inline>
         <MonthlyToggle line={line} onChange={change} />
         <Stack grow>

@@ -36,6 +36,8 @@ test('acceptance check 7: join is disabled 15 minutes ahead, and 5 minutes ahead
   await meera.sees('Waiting for Dr Noor Velankar');
   await meera.sees(`Reg. no. ${pair.doctor.registrationNo}`);
   await meera.tap(/^Share a record/);
+  await meera.sees('Gallery');
+  await meera.doesNotSee('Take a photo');
   await meera.tap(/Left knee X-ray/);
   await meera.sees('Shared: Left knee X-ray');
 
@@ -114,6 +116,7 @@ test('a patient pays for an audio call now, which asks neither side for the came
   await meera.returnToApp();
 
   await meera.tap('Join call');
+  await meera.sees('Full refund if the doctor does not join.');
   await noor.returnToApp();
   await noor.tap('Join call');
   await meera.sees('You are connected.');

@@ -6,6 +6,7 @@ import { EmptyState } from '../../widgets/EmptyState';
 import { PagedTable } from '../../widgets/PagedList';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Meta, Text } from '../../widgets/Text';
+import { TwoLines } from '../../widgets/TwoLines';
 import { useIsTablet } from '../../widgets/useIsTablet';
 import { VisitStatus } from './VisitStatus';
 
@@ -30,14 +31,11 @@ export const VisitTable = ({ period, now, isWaiting, ...table }) => {
   );
 
   const timeOverDay = ({ start }) => (
-    <>
-      <Text bold>{format.time(start)}</Text>
-      <Meta>{period !== 'today' && format.relativeDay(start, now)}</Meta>
-    </>
+    <TwoLines title={format.time(start)} subtitle={format.relativeDay(start, now)} />
   );
 
   const columns = [
-    isTablet && { title: t('columns.time'), width: 92, cell: timeOverDay },
+    isTablet && { title: t('columns.time'), width: 96, cell: timeOverDay },
     { title: t('patient'), cell: patientOf },
     isTablet && { title: t('columns.kind'), width: 92, cell: modeOf },
     {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasStarted } from '../../../rules/appointments';
 import { isDoctorOverdue } from '../../../rules/teleconsults';
 import { useShareRecordMutation } from '../../api/shares';
 import { useNow } from '../../hooks/useNow';
@@ -9,6 +10,7 @@ import { useRecordChoice } from '../../hooks/useRecordChoice';
 import { useSubmit } from '../../hooks/useSubmit';
 import { SCREENS } from '../../screenNames';
 import { EmergencyNote } from '../../widgets/EmergencyNote';
+import { Note } from '../../widgets/Note';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { RecordSheet } from '../../widgets/RecordSheet';
 import { RoomBar } from './RoomBar';
@@ -18,7 +20,7 @@ export const PatientTools = ({ appointment, usesCamera, isWaiting }) => {
   const { t } = useTranslation('teleconsult', { keyPrefix: 'room' });
   const { popTo } = useNavigation();
   const now = useNow();
-  const { id: appointmentId, memberId, doctorId } = appointment;
+  const { id: appointmentId, memberId, doctorId, doctorJoinedAt } = appointment;
   const { submit, problem, isBusy } = useSubmit(useShareRecordMutation());
   const [record, setRecord] = useState(null);
 
@@ -28,12 +30,17 @@ export const PatientTools = ({ appointment, usesCamera, isWaiting }) => {
   };
   const choice = useRecordChoice({ memberId, hasCamera: !usesCamera, onChoose: share });
   const isShared = record && !problem && !isBusy;
+  const isDue = isWaiting && !doctorJoinedAt && hasStarted(appointment, now);
+  const mayCancel = isDue && isDoctorOverdue(appointment, now);
 
   return (
     <>
+      {isDue && !mayCancel && (
+        <Note isCentred icon="refund" color="onNight" text={t('late.refund')} />
+      )}
       <EmergencyNote isCentred color="onNight" />
       <ProblemCard problem={problem} onRetry={() => share(record)} />
-      {isWaiting && isDoctorOverdue(appointment, now) ? (
+      {mayCancel ? (
         <RoomBar
           icon="refund"
           title={t('late.title')}

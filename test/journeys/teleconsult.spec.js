@@ -48,13 +48,13 @@ test('acceptance check 7: join is disabled 15 minutes ahead, and 5 minutes ahead
 
   await meera.tap('Mute');
   await meera.tap('Camera');
-  await noor.sees('Meera Nadkar is muted');
-  await noor.sees('Meera Nadkar’s camera is off');
+  await noor.sees('Meera is muted');
+  await noor.sees('Meera’s camera is off');
   expect(await meera.tracks()).toEqual(['audio off', 'video off']);
 
   await meera.changeNetwork();
   await meera.tap('Mute');
-  await noor.doesNotSee('Meera Nadkar is muted');
+  await noor.doesNotSee('Meera is muted');
   await meera.seesVideo();
   await noor.hears();
 

@@ -4,7 +4,7 @@ import { ageAt } from '../../../rules/time';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 
-/** How the room names whoever is at the other end: `{ name, about, registration? }`. */
+/** How the room names whoever is at the other end: `{ name, shortName, about, registration? }`. */
 export const usePeer = ({ doctor, member, start }, isDoctor) => {
   const { t } = useTranslation('teleconsult');
   const format = useFormat();
@@ -13,6 +13,7 @@ export const usePeer = ({ doctor, member, start }, isDoctor) => {
     const { name, dob, sex } = member ?? {};
     return {
       name: name ?? t('doctorConsole:patient'),
+      shortName: name ? format.firstName(member) : t('doctorConsole:patient'),
       about: dotted(
         dob && t('doctorConsole:years', { count: ageAt(dob, start) }),
         sex && t(`common:sexes.${sex}`)
@@ -21,6 +22,7 @@ export const usePeer = ({ doctor, member, start }, isDoctor) => {
   }
   return {
     name: doctor.name,
+    shortName: doctor.name,
     about: dotted(
       doctor.specialty,
       member?.name && t('room.for', { name: format.firstName(member) })

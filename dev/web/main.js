@@ -1,10 +1,8 @@
 import { createRoot } from 'react-dom/client';
 
-import { createApp } from '../../src/createApp.js';
 import { CodePopUp } from './panel/CodePopUp.js';
 import { Workbench } from './panel/Workbench.js';
 import { createControls } from './standIns/controls.js';
-import { createBrowserServices } from './standIns/index.js';
 
 import './panel/panel.css';
 
@@ -15,9 +13,12 @@ const isAlone = new URLSearchParams(location.search).has('app');
 const controls = createControls();
 const root = createRoot(document.getElementById('root'));
 
-if (!isAlone && innerWidth >= WIDE_WINDOW) {
-  root.render(<Workbench controls={controls} />);
-} else {
+/** Loads the app only now, or the workbench would load it twice: for itself and for its frame. */
+const showApp = async () => {
+  const [{ createApp }, { createBrowserServices }] = await Promise.all([
+    import('../../src/createApp.js'),
+    import('./standIns/index.js'),
+  ]);
   const App = createApp(createBrowserServices({ apiUrl: `${location.origin}/api`, controls }));
   root.render(
     <>
@@ -25,4 +26,7 @@ if (!isAlone && innerWidth >= WIDE_WINDOW) {
       {!isAlone && <CodePopUp />}
     </>
   );
-}
+};
+
+if (!isAlone && innerWidth >= WIDE_WINDOW) root.render(<Workbench controls={controls} />);
+else showApp();

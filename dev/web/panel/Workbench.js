@@ -4,6 +4,7 @@ import logo from '../logo.svg';
 import { autofill } from './autofill.js';
 import { Inbox } from './Inbox.js';
 import { PhoneControls } from './PhoneControls.js';
+import { Stage } from './Stage.js';
 import { usePanelData } from './usePanelData.js';
 
 const SIZES = {
@@ -24,9 +25,7 @@ export const Workbench = ({ controls }) => {
 
   return (
     <div className="workbench">
-      <div className="stage">
-        <iframe ref={frame} title="Kushal" src="/?app" style={SIZES[size]} />
-      </div>
+      <Stage frameRef={frame} {...SIZES[size]} />
       <div className="panel">
         <h1>
           <img src={logo} alt="" /> Kushal <small>preview</small>

@@ -11,14 +11,14 @@
 .stage {
   display: flex;
   flex: 1;
+  align-items: center;
+  justify-content: center;
   min-width: 0;
   padding: 20px;
-  overflow: auto;
+  overflow: clip;
 }
 .stage iframe {
   flex: none;
-  max-height: 100%;
-  margin: auto;
   border: 1px solid #a9b7cc;
   border-radius: 24px;
   background: #fff;
@@ -83,11 +83,15 @@
   justify-content: space-between;
   box-sizing: border-box;
   width: 100%;
-  min-height: 32px;
+  min-height: 30px;
   padding: 2px 12px;
 }
 .panel select {
   width: 180px;
+  padding: 1px 4px;
+  border: 1px solid #a9b7cc;
+  border-radius: 6px;
+  background: #fff;
   font: inherit;
 }
 .panel input {

@@ -9,20 +9,24 @@ import { playStories } from './stories/playStories.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 const MEERA = TEST_LOGINS.patient.phone;
+const EVERYONE = sheetRows('people').map(({ phone }) => phone);
+const NEIGHBOURS = EVERYONE.filter(phone => phone !== MEERA);
+// Just under the day after which unanswered orders lapse.
+const FRESH_FOR = DAY - HOUR;
 
-const ofNeighbours = () => {
-  const phones = sheetRows('people').map(({ phone }) => phone);
-  return sql`user_id in (select id from users where phone = any(${phones}) and phone <> ${MEERA})`;
-};
+const belongsTo = phones => sql`user_id in (select id from users where phone = any(${phones}))`;
 
-/** The neighbours' orders and visits of an earlier run, seen through as the staff would have. */
+/** The orders and visits of an earlier run, seen through as the staff would have. */
 const finishOldWork = async (tx, at) => {
   const by = { role: 'partner' };
   const orders = await tx.all(sql`
-    select id from orders where ${ofNeighbours()} and status in ('accepted', 'out_for_delivery')`);
+    select id from orders
+    where ${belongsTo(EVERYONE)} and status in ('accepted', 'out_for_delivery')
+      and created_at <= ${before(at, FRESH_FOR)}`);
   const visits = await tx.all(sql`
     select id from appointments
-    where ${ofNeighbours()} and status in ('booked', 'confirmed') and kind <> 'tele' and ends_at < ${at}`);
+    where ${belongsTo(EVERYONE)} and status in ('booked', 'confirmed')
+      and kind <> 'tele' and ends_at < ${at}`);
 
   for (const status of ['out_for_delivery', 'delivered']) {
     for (const order of orders) await moveOrder(tx, order, { status, by, at });
@@ -51,7 +55,7 @@ export const loadHistory = async context => {
   const { hasToday, hasMonth } = await database.one(sql`
     select
       exists (select from orders
-        where ${ofNeighbours()} and created_at > ${before(now, DAY - HOUR)}) as has_today,
+        where ${belongsTo(NEIGHBOURS)} and created_at > ${before(now, FRESH_FOR)}) as has_today,
       exists (select from records r join users u on u.id = r.owner_id
         where u.phone = ${MEERA} and r.created_at > ${before(now, 32 * DAY)}) as has_month`);
   if (hasToday) return;

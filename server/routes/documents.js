@@ -15,7 +15,7 @@ export const routes = [
     fields: recordLabels,
     response: record,
     handle: (context, { caller, params }, upload) =>
-      sendDocument(context, caller, { ...upload, appointmentId: params.id }),
+      sendDocument(context, caller, Object.assign(upload, { appointmentId: params.id })),
   }),
   {
     method: 'GET',

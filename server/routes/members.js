@@ -5,6 +5,7 @@ import {
   changes,
   cityId,
   date,
+  done,
   id,
   input,
   listOf,
@@ -13,6 +14,7 @@ import {
   output,
   text,
 } from '../http/schemas.js';
+import { removeMember } from '../operations/members/removeMember.js';
 import { addMember, editMember } from '../operations/members/saveMember.js';
 import { listMembers } from '../queries/members.js';
 
@@ -58,5 +60,13 @@ export const routes = [
     body: changes({ name, relation, ...details }),
     response: member,
     handle: (context, { caller, params, body }) => editMember(context, caller, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    url: '/members/:id',
+    summary: 'Delete a family member, with their records and files',
+    roles: ['patient'],
+    response: done,
+    handle: (context, { caller, params }) => removeMember(context, caller, params.id),
   },
 ];

@@ -23,7 +23,7 @@ import { keptRecord, record, recordLabels } from './shapes/record.js';
 export const routes = [
   uploadRoute({
     url: '/records',
-    summary: 'Upload a JPEG, PNG, HEIC or PDF of up to 20 MB; the file is the last part',
+    summary: 'Upload one JPEG, PNG, HEIC or PDF of up to 20 MB',
     roles: ['patient'],
     fields: { memberId: id, ...recordLabels },
     response: record,

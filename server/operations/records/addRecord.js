@@ -7,8 +7,9 @@ import { createOnce } from '../createOnce.js';
 import { storeFile } from './storeFile.js';
 
 /** Keeps a patient's file. `content` is an iterable of buffers, sync or async. */
-export const addRecord = (context, caller, { memberId, title, type, date, content }) =>
-  storeFile(context, content, async (tx, file) => {
+export const addRecord = (context, caller, upload) =>
+  storeFile(context, upload.content, async (tx, file) => {
+    const { memberId, title, type, date } = upload;
     const now = context.clock.now();
     await lockUser(tx, caller.id);
 

@@ -17,8 +17,9 @@ const assertCanSend = async (tx, caller, visit, type) => {
 };
 
 /** Puts a file from staff into the Records of their appointment's patient, however full those are. */
-export const sendDocument = (context, caller, { appointmentId, title, type, date, content }) =>
-  storeFile(context, content, async (tx, file) => {
+export const sendDocument = (context, caller, upload) =>
+  storeFile(context, upload.content, async (tx, file) => {
+    const { appointmentId, title, type, date } = upload;
     const at = context.clock.now();
     const { userId } = found(await findVisitFor(tx, caller, appointmentId));
     await lockUser(tx, userId);

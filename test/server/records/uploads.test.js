@@ -83,6 +83,25 @@ testLeaving(0, 'a wrong field is named, and another’s member is not found', as
   await assert.rejects(patient.post('/records', { memberId }), { status: 415 });
 });
 
+testLeaving(1, 'a form’s parts come in any order, and a second file is refused', async patient => {
+  const { memberId, token } = patient;
+  const bytes = Buffer.concat([pdfSaying('Long')], 500_000);
+  const file = ['file', new File([bytes], 'खून की जाँच.pdf')];
+  const fields = Object.entries({ date: '2027-01-05', type: 'report', title: 'जाँच', memberId });
+  const post = async parts => {
+    const body = new FormData();
+    parts.forEach(part => body.append(...part));
+    const headers = { authorization: `Bearer ${token}` };
+    return (await fetch(`${address}/records`, { method: 'POST', headers, body })).json();
+  };
+
+  const record = await post([file, ...fields]);
+  assert.equal(record.title, 'जाँच');
+  assert.deepEqual(await download(world, patient, record), bytes);
+  assert.match((await post([...fields, file, file])).message, /more than one file/);
+  assert.match((await post(fields)).message, /no file/);
+});
+
 testLeaving(0, 'an upload that is cut short leaves neither a row nor a file', async patient => {
   const bytes = Buffer.concat([pdfSaying('Long')], 500_000);
   const { body, headers } = await uploadForm({ memberId: patient.memberId, bytes });

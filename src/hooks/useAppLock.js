@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { lockPassed } from '../reducers/appLock';
+import { selectIsLockOn } from '../selectors/records';
 import { useServices } from '../services/ServicesContext';
 
 /** Gives `confirm()`: whether the phone's biometrics know the person who holds it. */
@@ -16,7 +17,8 @@ export const useBiometricCheck = () => {
 export const useAppLock = isWanted => {
   const dispatch = useDispatch();
   const confirm = useBiometricCheck();
-  const { isOn, isPassed } = useSelector(({ appLock }) => appLock);
+  const isOn = useSelector(selectIsLockOn);
+  const isPassed = useSelector(({ appLock }) => appLock.isPassed);
   const appState = useSelector(({ device }) => device.appState);
   const isAsking = useRef(false);
 

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { lockSwitched } from '../reducers/appLock';
+import { selectIsLockOn } from '../selectors/records';
 import { useServices } from '../services/ServicesContext';
 import { useBiometricCheck } from './useAppLock';
+import { useUser } from './useUser';
 
 /** The props of the app lock's ToggleRow. Switching it either way needs biometrics. */
 export const useAppLockSwitch = () => {
@@ -12,7 +14,8 @@ export const useAppLockSwitch = () => {
   const dispatch = useDispatch();
   const { biometrics } = useServices();
   const confirm = useBiometricCheck();
-  const value = useSelector(({ appLock }) => appLock.isOn);
+  const value = useSelector(selectIsLockOn);
+  const user = useUser();
   const appState = useSelector(({ device }) => device.appState);
   const [isAvailable, setIsAvailable] = useState(true);
 
@@ -25,6 +28,6 @@ export const useAppLockSwitch = () => {
     value,
     disabled: !isAvailable,
     subtitle: t(isAvailable ? 'lock.switchHint' : 'lock.unavailable'),
-    onChange: async isOn => (await confirm()) && dispatch(lockSwitched(isOn)),
+    onChange: async isOn => (await confirm()) && dispatch(lockSwitched({ userId: user.id, isOn })),
   };
 };

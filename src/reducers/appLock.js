@@ -1,21 +1,31 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { appStarted, appStateChanged } from './device';
+import { sessionEnded } from '../api/events';
+import { appStateChanged } from './device';
 
+const close = state => ({ ...state, isPassed: false });
+
+/**
+ * `userIds` are those who switched the lock on. They outlast a session, because whoever holds the
+ * phone also gets its sign-in codes.
+ */
 export const appLock = createSlice({
   name: 'appLock',
-  initialState: { isOn: false, isPassed: false },
+  initialState: { userIds: [], isPassed: false },
   reducers: {
-    lockSwitched: (state, { payload: isOn }) => ({ isOn, isPassed: false }),
+    lockSwitched: (state, { payload: { userId, isOn } }) => {
+      const others = state.userIds.filter(id => id !== userId);
+      return { userIds: isOn ? [...others, userId] : others, isPassed: false };
+    },
     lockPassed: state => ({ ...state, isPassed: true }),
   },
   extraReducers: builder =>
     builder
-      .addCase(appStarted, state => ({ ...state, isPassed: false }))
-      .addCase(appStateChanged, (state, { payload }) => {
-        // Not on 'inactive', which is what iOS reports under the biometric prompt itself.
-        if (payload === 'background') state.isPassed = false;
-      }),
+      .addCase(sessionEnded, close)
+      // Not on 'inactive', which is what iOS reports under the biometric prompt itself.
+      .addCase(appStateChanged, (state, { payload }) =>
+        payload === 'background' ? close(state) : state
+      ),
 });
 
 export const { lockPassed, lockSwitched } = appLock.actions;

@@ -20,10 +20,11 @@ const wipedWithSession = ({ name, reducer }) => ({
 export const STORED_SLICES = [
   { ...session, only: ['user'] },
   { ...device, only: ['syncedAt'] },
+  { ...appLock, only: ['userIds'] },
   preferences,
   reminders,
   // These two hold work that the server does not have yet, so each decides what a 401 leaves.
   uploads,
   unsentMetrics,
-  ...[appLock, cart, metrics, records, savedAnswers].map(wipedWithSession),
+  ...[cart, metrics, records, savedAnswers].map(wipedWithSession),
 ];

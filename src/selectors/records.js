@@ -19,3 +19,5 @@ export const selectUploads = createSelector(
 );
 
 export const selectWaitingUploadCount = state => selectUploads(state).length;
+
+export const selectIsLockOn = state => state.appLock.userIds.includes(selectUser(state)?.id);

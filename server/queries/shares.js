@@ -15,8 +15,11 @@ const SHARES = sql`
 export const findOwnShare = (db, ownerId, id) =>
   db.one(sql`${SHARES} where s.id = ${id} and r.owner_id = ${ownerId}`);
 
+const isOfPatientNamed = q => sql`exists (
+  select from members where id = r.member_id and strpos(lower(name), lower(trim(${q}))) > 0)`;
+
 /** All of a patient's shares, or a doctor's live ones. */
-export const listShares = (db, caller, { memberId, recordId, ...page }, now) => {
+export const listShares = (db, caller, { memberId, recordId, q, ...page }, now) => {
   const isTheirs =
     caller.role === 'doctor'
       ? sql`s.doctor_id = ${caller.doctorId} and ${isLiveShare(now)}`
@@ -25,7 +28,8 @@ export const listShares = (db, caller, { memberId, recordId, ...page }, now) => 
     db,
     sql`${SHARES} where ${isTheirs}
       ${when(memberId, sql`and r.member_id = ${memberId}`)}
-      ${when(recordId, sql`and r.id = ${recordId}`)}`,
+      ${when(recordId, sql`and r.id = ${recordId}`)}
+      ${when(q, sql`and ${isOfPatientNamed(q)}`)}`,
     { ...page, by: { id: sql`s.id` }, descending: true }
   );
 };

@@ -8,6 +8,7 @@ import {
   nullable,
   output,
   paging,
+  searchText,
   string,
   whole,
 } from '../http/schemas.js';
@@ -38,9 +39,10 @@ export const routes = [
   {
     method: 'GET',
     url: '/shares',
-    summary: 'A patient’s shares, or a doctor’s live ones, newest first',
+    summary:
+      'A patient’s shares, or a doctor’s live ones, newest first; `q` is part of a member’s name',
     roles: ['patient', 'doctor'],
-    query: input({}, { memberId: id, recordId: id, ...paging }),
+    query: input({}, { memberId: id, recordId: id, q: searchText, ...paging }),
     response: listOf(share),
     handle: ({ database, clock }, { caller, query }) =>
       listShares(database, caller, query, clock.now()),

@@ -1,11 +1,13 @@
 import { addListener } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { indiaDate } from '../../rules/time';
 import { queueUpload } from '../actions/queueUpload';
 import { uploadSent } from '../reducers/uploads';
 import { isRecordOf } from '../utilities/findRecords';
+import { typeFromTitle } from '../utilities/recordLabels';
 import { useAppLock } from './useAppLock';
 import { useFileSources } from './useFileSources';
 import { useNow } from './useNow';
@@ -16,6 +18,7 @@ import { useRecords, useThumbnailLoader, useUploadQueue } from './useRecords';
  * lock. Render `<RecordSheet choice={choice} />` and call `open()`.
  */
 export const useRecordChoice = ({ memberId, type, hasCamera, onChoose }) => {
+  const { t } = useTranslation('records');
   const dispatch = useDispatch();
   const now = useNow();
   const queue = useUploadQueue();
@@ -26,7 +29,9 @@ export const useRecordChoice = ({ memberId, type, hasCamera, onChoose }) => {
   const sources = useFileSources({
     hasCamera,
     onFiles: async ([file]) => {
-      const fields = { memberId, type: type ?? 'other', date: indiaDate(now) };
+      const kind = type ?? typeFromTitle(file.title) ?? 'other';
+      const title = file.title || t(`untitled.${kind}`);
+      const fields = { memberId, title, type: kind, date: indiaDate(now) };
       setUploadId(file.id);
       const isQueued = await dispatch(queueUpload(file, fields));
       if (!isQueued) sources.refuse([{ ...file, code: 'file_unreadable' }]);

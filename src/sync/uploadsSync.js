@@ -17,7 +17,8 @@ import { keptFolderOf, pathIn } from './recordPaths';
 
 const RETRY_WAIT = { first: 10 * SECOND, longest: 10 * MINUTE };
 
-const mayPass = problem => problem?.status >= 500 || [401, 408, 429].includes(problem?.status);
+const mayPass = ({ status, code }) =>
+  status >= 500 || [401, 408, 429].includes(status) || code === 'upload_broken';
 
 const send = async (upload, signal, { dispatch, getState, extra: { services, flush } }) => {
   const { id, path, fields } = upload;
@@ -47,7 +48,7 @@ export const syncUploads = listen => {
 
   const retryPassing = ({ dispatch, getState }) =>
     selectUploads(getState())
-      .filter(({ problem }) => mayPass(problem))
+      .filter(({ problem }) => problem && mayPass(problem))
       .forEach(({ id }) => dispatch(uploadRetried({ id })));
 
   listen({

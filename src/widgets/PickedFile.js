@@ -9,10 +9,11 @@ import { Inline, Stack } from './Layout';
 import { RecordThumbnail } from './RecordThumbnail';
 import { Meta, Text } from './Text';
 
-/** A file that is about to be sent. Left without a title, it takes its type's name. */
+/** A file that is about to be sent. Left without a title, it takes `defaultTitle`. */
 export const PickedFile = ({
   file: { uri, name, title, mime, sizeBytes },
   type,
+  defaultTitle,
   onRemove,
   onChange,
 }) => {
@@ -34,7 +35,7 @@ export const PickedFile = ({
       </Inline>
       <Field
         label={t('form.title')}
-        placeholder={t(`untitled.${type}`)}
+        placeholder={defaultTitle}
         maxLength={MAX_TITLE_LENGTH}
         value={title}
         onChange={onChange}

@@ -76,7 +76,11 @@ const Upload = ({ upload, onRetry, onRemove }) => {
         />
       </Inline>
       {state === 'sending' && <UploadProgress progress={progress} />}
-      {state === 'failed' && <Meta color="ink">{format.problem(problem)}</Meta>}
+      {state === 'failed' && (
+        <Meta color="ink">
+          {problem.code === 'not_found' ? t('queue.orphaned') : format.problem(problem)}
+        </Meta>
+      )}
       {isAsking && (
         <ConfirmSheet
           isDestructive

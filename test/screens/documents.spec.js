@@ -11,6 +11,10 @@ for (const [size, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }))
     await anjali.openTab('Records');
     await anjali.sees('Lipid profile');
     await capture(anjali, `shared-records-${size}`, { withStates: true });
+    await anjali.type('Search by patient', 'Zoya');
+    await anjali.sees('No records match');
+    await capture(anjali, `shared-records-no-match-${size}`);
+    await anjali.type('Search by patient', 'raghav');
     await anjali.tap(/^Lipid profile/);
     await anjali.tap('Zoom out');
     await capture(anjali, `document-${size}`, { withStates: true });

@@ -34,6 +34,7 @@ tour('finding and uploading records', async ({ open }) => {
   await meera.tap('Save record');
   await meera.sees('Upload failed');
   await capture(meera, 'records-queue');
+  await captureSheet(meera, 'Remove ECG', 'records-queue-remove');
 });
 
 tour('one record', async ({ open }) => {

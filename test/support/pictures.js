@@ -8,7 +8,7 @@ const patch = (width, background) => ({ create: { width, height: 48, channels: 3
 export const redAndBlue = () =>
   sharp(patch(64, 'red')).composite([{ input: patch(32, 'blue'), gravity: 'east' }]);
 
-/** The same picture, encoded by libheif. */
+/** `redAndBlue`, encoded once by libheif, since sharp cannot write HEIC. */
 export const HEIC = readFileSync(new URL('redAndBlue.heic', import.meta.url));
 
 /** As a phone held upright saves it. Shown rightly, it is 48 by 64 with the red on top. */

@@ -51,6 +51,7 @@ export const AttachPage = ({ navigation, route: { params } }) => {
             <PickedFile
               file={file}
               type={type}
+              defaultTitle={t(`untitled.${type}`)}
               onChange={title => change({ file: { ...file, title } })}
               onRemove={() => change({ file: null })}
             />

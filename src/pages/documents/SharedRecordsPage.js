@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSharesInfiniteQuery } from '../../api/shares';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
+import { useSettled } from '../../hooks/useSettled';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
@@ -11,6 +13,7 @@ import { EmptyState } from '../../widgets/EmptyState';
 import { Note } from '../../widgets/Note';
 import { PagedList, useItems } from '../../widgets/PagedList';
 import { RecordRow } from '../../widgets/RecordRow';
+import { SearchField } from '../../widgets/SearchField';
 import { usePatientLabel } from './usePatientLabel';
 
 const patientsOf = shares => [
@@ -22,7 +25,9 @@ export const SharedRecordsPage = ({ navigation }) => {
   const { t } = useTranslation('records');
   const format = useFormat();
   const labelOf = usePatientLabel();
-  const query = useSharesInfiniteQuery({ limit: 100 }, usePolling());
+  const [search, setSearch] = useState('');
+  const q = useSettled(search.trim());
+  const query = useSharesInfiniteQuery({ q, limit: 100 }, usePolling());
   const shares = useItems(query) ?? [];
   useRefreshOnReturn(query);
 
@@ -47,13 +52,25 @@ export const SharedRecordsPage = ({ navigation }) => {
   );
 
   return (
-    <AppFrame title={t('shared.title')}>
+    <AppFrame
+      title={t('shared.title')}
+      toolbar={<SearchField label={t('shared.search')} value={search} onChange={setSearch} />}
+    >
       <PagedList
         query={query}
         data={patientsOf(shares)}
         renderItem={cardOf}
         empty={
-          <EmptyState art="records" title={t('shared.emptyTitle')} text={t('shared.emptyText')} />
+          q ? (
+            <EmptyState
+              icon="search"
+              tone="neutral"
+              title={t('noMatch.title')}
+              text={t('shared.noMatch')}
+            />
+          ) : (
+            <EmptyState art="records" title={t('shared.emptyTitle')} text={t('shared.emptyText')} />
+          )
         }
       />
     </AppFrame>

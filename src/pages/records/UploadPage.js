@@ -34,14 +34,22 @@ export const UploadPage = ({ route: { params } }) => {
   });
   const form = useForm({
     memberId: params.memberId ?? members?.[0].id,
-    type: params.type ?? typeFromTitle(params.files[0].title) ?? 'prescription',
+    type: params.type ?? typeFromTitle(files[0]?.title ?? '') ?? 'prescription',
     date: indiaDate(useNow()),
   });
+
+  // The pages of one paper would otherwise all get the same name.
+  const untitled = files.filter(({ title }) => !title.trim());
+  const defaultTitleOf = file => {
+    const name = t(`untitled.${form.values.type}`);
+    return untitled.length > 1 ? `${name} ${untitled.indexOf(file) + 1}` : name;
+  };
 
   const save = async () => {
     const unkept = [];
     for (const file of files) {
-      if (!(await dispatch(queueUpload(file, form.values)))) unkept.push(file);
+      const title = file.title.trim() || defaultTitleOf(file);
+      if (!(await dispatch(queueUpload(file, { ...form.values, title })))) unkept.push(file);
     }
     if (unkept.length === 0) return guard.leave();
     setFiles(unkept);
@@ -65,6 +73,7 @@ export const UploadPage = ({ route: { params } }) => {
             key={file.id}
             file={file}
             type={form.values.type}
+            defaultTitle={defaultTitleOf(file)}
             onChange={title =>
               setFiles(files.map(each => (each === file ? { ...file, title } : each)))
             }

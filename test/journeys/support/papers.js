@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { pdfSaying } from '../../support/makeRecords.js';
 
 /** A file for `pickFiles`. */
@@ -33,3 +35,9 @@ export const leaveAndReturn = async ({ page }) => {
     }, state);
   }
 };
+
+/** Waits for the picture in `holder` to be decoded at a size such as '48×64'. */
+export const expectPicture = (holder, size) =>
+  expect
+    .poll(() => holder.locator('img').evaluate(img => `${img.naturalWidth}×${img.naturalHeight}`))
+    .toBe(size);

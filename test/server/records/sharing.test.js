@@ -71,6 +71,13 @@ test('a share lapses after 30 days, and its links with it', async () => {
   assert.deepEqual((await doctor.user.get('/shares')).items, []);
 });
 
+test('a doctor finds shares by any part of the patient’s name', async () => {
+  const { doctor, share } = await makeSharedRecord();
+  const idsFor = async q => (await doctor.user.get(`/shares?q=${q}`)).items.map(({ id }) => id);
+  assert.deepEqual(await idsFor('NADK'), [share.id]);
+  assert.deepEqual(await idsFor('Zoya'), []);
+});
+
 test('a deactivated doctor’s link stops at once', async () => {
   const { doctor, record } = await makeSharedRecord();
   const url = await linkFor(doctor.user, record);

@@ -7,12 +7,13 @@ import { Tap } from './Tap';
 import { Text, TextOr } from './Text';
 
 const Cells = ({ columns, contentOf }) =>
-  columns.filter(Boolean).map((column, index) => (
+  columns.filter(Boolean).map((column, index, shown) => (
     <View
       key={index}
       style={[
         column.width ? { width: column.width } : { flex: column.flex ?? 1 },
         column.isNumber ? styles.right : styles.left,
+        !column.isNumber && column.title && shown[index - 1]?.isNumber && styles.afterNumber,
       ]}
     >
       {contentOf(column)}
@@ -78,5 +79,6 @@ const styles = StyleSheet.create({
   zebra: { backgroundColor: colors.zebra },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   left: { alignItems: 'flex-start' },
+  afterNumber: { marginLeft: spacing.large },
   right: { alignItems: 'flex-end' },
 });

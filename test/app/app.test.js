@@ -1,5 +1,5 @@
 import { render, screen, within } from '@testing-library/react-native';
-import { Modal, Platform, Pressable, View } from 'react-native';
+import { Modal, Platform, Pressable, TextInput, View } from 'react-native';
 
 import { en } from '../../src/localization/en/index.js';
 import { ProfileCard } from '../../src/pages/settings/ProfileCard.js';
@@ -75,6 +75,18 @@ describe('a sheet with unsaved typing', () => {
     expect(screen.queryByText(en.common.discard.title)).toBeNull();
     expect(typing()).toBeOnTheScreen();
     expect(app.faults()).toEqual([]);
+  });
+
+  test('never hands an input its old text on iOS, which would move the cursor', async () => {
+    const app = await typeInSheet('caller');
+    const given = new Set();
+    jest.spyOn(TextInput.prototype, 'render').mockImplementation(function noteValue() {
+      given.add(this.props.value);
+      return null;
+    });
+
+    await app.type(typing(), 'Miraa');
+    expect([...given]).toEqual(['Miraa']);
   });
 
   test('closes with its question on iOS, where neither is a Modal', async () => {

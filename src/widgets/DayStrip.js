@@ -1,6 +1,5 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { indiaDate } from '../../rules/time';
 import { spacing } from '../globalStyles';
@@ -8,6 +7,7 @@ import { useFormat } from '../localization/useFormat';
 import { SideScroll } from './Chip';
 import { Pick, PickGroup } from './Pick';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 
 const DAY_WIDTH = 59;
 const DAYS_BEFORE_CHOSEN = 2;
@@ -42,7 +42,7 @@ const Day = ({ day: { date, note, disabled }, now, isChosen, ...pick }) => {
 export const DayStrip = ({ days, date, now, dayWidth = DAY_WIDTH, onPick }) => {
   const format = useFormat();
   const strip = useRef(null);
-  const width = dayWidth * useWindowDimensions().fontScale;
+  const width = dayWidth * useFontScale();
   const index = days.findIndex(day => day.date === date);
   const x = Math.max(0, index - DAYS_BEFORE_CHOSEN) * (width + spacing.small);
 

@@ -8,6 +8,7 @@ import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { EmptyState } from '../../widgets/EmptyState';
 import { PagedTable, useItems } from '../../widgets/PagedList';
+import { PageScroll } from '../../widgets/PageScroll';
 import { SplitView } from '../../widgets/SplitView';
 import { useVisitColumns } from './useVisitColumns';
 import { VisitPane } from './VisitPane';
@@ -55,11 +56,13 @@ export const Visits = ({ view, children }) => {
         selectedId={id}
         onSelect={row => choose({ id: row.id })}
         empty={
-          <EmptyState
-            icon={ICONS[view]}
-            title={t(`empty.${view}.title`)}
-            text={t(`empty.${view}.text`)}
-          />
+          <PageScroll>
+            <EmptyState
+              icon={ICONS[view]}
+              title={t(`empty.${view}.title`)}
+              text={t(`empty.${view}.text`)}
+            />
+          </PageScroll>
         }
       />
     </SplitView>

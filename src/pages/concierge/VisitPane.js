@@ -5,6 +5,7 @@ import { nextTask } from '../../../rules/concierge';
 import { takesDocuments } from '../../../rules/records';
 import { useClaimVisitMutation, useMarkTaskMutation } from '../../api/concierge';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePatientName } from '../../hooks/usePatientName';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../localization/useFormat';
@@ -21,6 +22,7 @@ import { VisitFacts } from './VisitFacts';
 export const VisitPane = ({ visit, now, onChanged, onClose }) => {
   const { t } = useTranslation('concierge');
   const format = useFormat();
+  const nameOf = usePatientName();
   const { navigate } = useNavigation();
   const user = useUser();
   const isOnline = useIsOnline();
@@ -58,7 +60,7 @@ export const VisitPane = ({ visit, now, onChanged, onClose }) => {
 
   return (
     <DetailPane
-      title={visit.patientName ?? t('desk:formerPatient')}
+      title={nameOf(visit.patientName, visit.contactPhone)}
       tag={<ProgressTag visit={visit} now={now} />}
       meta={t(`kinds.${visit.kind}`)}
       footer={footer}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { nextTask, taskDueAt } from '../../../rules/concierge';
+import { usePatientName } from '../../hooks/usePatientName';
 import { useFormat } from '../../localization/useFormat';
 import { Meta } from '../../widgets/Text';
 import { TwoLines } from '../../widgets/TwoLines';
@@ -13,6 +14,7 @@ const dueAt = visit => (nextTask(visit) ? taskDueAt(nextTask(visit), visit) : vi
 export const useVisitColumns = now => {
   const { t } = useTranslation('concierge');
   const format = useFormat();
+  const nameOf = usePatientName();
   const isTablet = useIsTablet();
 
   return [
@@ -31,7 +33,7 @@ export const useVisitColumns = now => {
       cell: visit => (
         <>
           <TwoLines
-            title={visit.patientName ?? t('desk:formerPatient')}
+            title={nameOf(visit.patientName, visit.contactPhone)}
             subtitle={visit.partner.name}
           />
           {!isTablet && <Meta color="ink">{format.moment(dueAt(visit), now)}</Meta>}

@@ -5,6 +5,7 @@ import { isOpen } from '../../../rules/appointments';
 import { takesDocuments } from '../../../rules/records';
 import { useAppointment } from '../../hooks/useAppointment';
 import { useDial } from '../../hooks/useDial';
+import { usePatientName } from '../../hooks/usePatientName';
 import { useVisitMoves } from '../../hooks/useVisitMoves';
 import { SCREENS } from '../../screenNames';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
@@ -21,6 +22,7 @@ export const BookingPane = ({ known, onClose }) => {
   const { t } = useTranslation('desk');
   const { navigate } = useNavigation();
   const dial = useDial();
+  const nameOf = usePatientName();
   const booking = useAppointment(known.id, known).data;
   const moves = useVisitMoves(booking);
   // On a phone this is a sheet, which would cover the page that it opens.
@@ -32,7 +34,7 @@ export const BookingPane = ({ known, onClose }) => {
 
   return (
     <DetailPane
-      title={member?.name ?? t('formerPatient')}
+      title={nameOf(member?.name, contact?.phone)}
       tag={<AppointmentStatus status={status} />}
       meta={t(`appointments:modes.${mode}`)}
       footer={(isOpen(booking) || moves.problem) && <VisitMoves {...moves} />}

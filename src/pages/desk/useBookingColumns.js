@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { usePatientName } from '../../hooks/usePatientName';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
@@ -10,6 +11,7 @@ import { useIsTablet } from '../../widgets/useIsTablet';
 export const useBookingColumns = now => {
   const { t } = useTranslation('desk');
   const format = useFormat();
+  const nameOf = usePatientName();
   const isTablet = useIsTablet();
 
   return [
@@ -22,9 +24,9 @@ export const useBookingColumns = now => {
     },
     {
       title: t('columns.patient'),
-      cell: ({ member, doctor, labTest, start, kind, mode }) => (
+      cell: ({ member, contact, doctor, labTest, start, kind, mode }) => (
         <>
-          <Text bold>{member?.name ?? t('formerPatient')}</Text>
+          <Text bold>{nameOf(member?.name, contact?.phone)}</Text>
           {!isTablet && <Meta color="ink">{format.moment(start, now)}</Meta>}
           <Meta>
             {dotted((doctor ?? labTest).name, kind === 'tele' && t(`appointments:modes.${mode}`))}

@@ -24,18 +24,18 @@ export const SlotFooter = ({
   const { t } = useTranslation('booking');
   const format = useFormat();
   const isOnline = useIsOnline();
-  const [isWarning, setIsWarning] = useState(false);
+  const [soonSlot, setSoonSlot] = useState(null);
   const moment = slot && `${format.day(slot.start)}, ${format.time(slot.start)}`;
 
   const press = async () => {
     if (prepare && !(await prepare())) return;
     if (hasCheckout || canChange(slot, now)) await onTake(slot);
-    else setIsWarning(true);
+    else setSoonSlot(slot);
   };
 
   const takeAnyway = async () => {
-    await onTake(slot);
-    setIsWarning(false);
+    await onTake(soonSlot);
+    setSoonSlot(null);
   };
 
   return (
@@ -48,13 +48,13 @@ export const SlotFooter = ({
         disabled={!slot || !isOnline}
         onPress={press}
       />
-      {isWarning && (
+      {soonSlot && (
         <ConfirmSheet
           title={t('soon.title')}
           text={t('soon.text')}
           confirmLabel={t('soon.confirm')}
           onConfirm={takeAnyway}
-          onClose={() => setIsWarning(false)}
+          onClose={() => setSoonSlot(null)}
         />
       )}
     </>

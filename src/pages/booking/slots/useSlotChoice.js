@@ -43,7 +43,7 @@ export const useSlotChoice = (owner, preferredDate) => {
     date: isLater ? wantedDate : firstDate,
     slots,
     query,
-    slot,
+    slot: slot && !hasStarted(slot, now) ? slot : null,
     pickSlot: setSlot,
     pickDate: date => {
       setWantedDate(date);

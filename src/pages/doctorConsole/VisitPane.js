@@ -53,7 +53,7 @@ export const VisitPane = ({ known, isWaiting, onJoin, onClose }) => {
         <PatientNotes {...notes} />
         {takesDocuments(visit) && (
           <Row
-            leading={<Leaf icon="send" size={40} />}
+            leading={<Leaf icon="send" />}
             title={t('prescribe')}
             subtitle={t('prescribeHint')}
             onPress={prescribe}

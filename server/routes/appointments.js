@@ -6,6 +6,7 @@ import {
   date,
   id,
   input,
+  instant,
   integer,
   listOf,
   nullable,
@@ -80,9 +81,9 @@ export const routes = [
   {
     method: 'POST',
     url: '/appointments/:id/status',
-    summary: 'Confirm, complete or cancel an appointment, or mark a no-show',
+    summary: 'Confirm, complete, cancel or mark a no-show; a start that is sent must still hold',
     roles: PARTIES,
-    body: input({ status: appointmentStatus }, { reason }),
+    body: input({ status: appointmentStatus }, { reason, start: instant }),
     response: appointment,
     handle: (context, { caller, params, body }) =>
       moveOwnAppointment(context, caller, params.id, body),

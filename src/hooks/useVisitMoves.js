@@ -17,7 +17,8 @@ export const useVisitMoves = appointment => {
     now,
     problem,
     refusalOf: status => (isOnline ? refusalOfMove(appointment, status, role, now) : 'offline'),
-    onMove: (status, reason) => submit({ id: appointment.id, status, reason }),
+    onMove: (status, reason) =>
+      submit({ id: appointment.id, start: appointment.start, status, reason }),
     onClear: clear,
   };
 };

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../globalStyles';
 import { useFormat } from '../localization/useFormat';
+import { useSpecialtyName } from '../localization/useSpecialtyName';
 import { dotted } from '../utilities/dotted';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -31,6 +32,7 @@ const Perk = ({ doctor: { availableNow, cashbackPaise, partner }, isRemote }) =>
 export const DoctorCard = ({ doctor, mode, now, actionLabel, onPress }) => {
   const { t } = useTranslation('booking', { keyPrefix: 'doctor' });
   const format = useFormat();
+  const specialtyName = useSpecialtyName();
   const { name, specialty, qualifications, partner, distanceKm, nextSlot } = doctor;
   const { isOnline } = use(ConnectionContext);
   const isRemote = (mode === 'tele' && doctor.teleEnabled) || !partner;
@@ -42,7 +44,7 @@ export const DoctorCard = ({ doctor, mode, now, actionLabel, onPress }) => {
         <InitialsLeaf name={name} />
         <Stack grow>
           <Text variant="h3">{name}</Text>
-          <Meta color="ink">{dotted(specialty, qualifications)}</Meta>
+          <Meta color="ink">{dotted(specialtyName(specialty), qualifications)}</Meta>
           {!isRemote && (
             <Meta>{dotted(partner.name, distanceKm != null && format.km(distanceKm))}</Meta>
           )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { indiaDate } from '../../rules/time';
+import { useSpecialtyName } from '../localization/useSpecialtyName';
 import { dotted } from '../utilities/dotted';
 import { Inline, Stack } from './Layout';
 import { InitialsLeaf } from './Leaf';
@@ -9,6 +10,7 @@ import { Meta, Text } from './Text';
 /** Who a doctor is: name, training, years in practice and registration. */
 export const DoctorHeading = ({ doctor, now }) => {
   const { t } = useTranslation('booking', { keyPrefix: 'doctor' });
+  const specialtyName = useSpecialtyName();
   const { name, specialty, qualifications, practisingSince, registrationNo } = doctor;
   const years = practisingSince && indiaDate(now).slice(0, 4) - practisingSince;
 
@@ -20,7 +22,11 @@ export const DoctorHeading = ({ doctor, now }) => {
           {name}
         </Text>
         <Meta color="ink">
-          {dotted(specialty, qualifications, years > 0 && t('years', { count: years }))}
+          {dotted(
+            specialtyName(specialty),
+            qualifications,
+            years > 0 && t('years', { count: years })
+          )}
         </Meta>
         <Meta>{t('registration', { number: registrationNo })}</Meta>
       </Stack>

@@ -1,5 +1,6 @@
 import { refusalOfMove } from '../../../rules/appointments.js';
 import { found, Problem } from '../../../rules/Problem.js';
+import { msUntil } from '../../../rules/time.js';
 import {
   deleteOpenTasks,
   findAppointment,
@@ -44,10 +45,14 @@ export const lockAppointment = async (tx, id) => {
   return lockAppointmentRow(tx, id);
 };
 
-/** Every change of status, by a caller or `{ role: 'system' }`. Repeating one does nothing. */
-export const moveAppointment = async (tx, { id }, { status, reason, by, at }) => {
+/**
+ * Every change of status, by a caller or `{ role: 'system' }`. Repeating one does nothing. `start` is
+ * the time that the caller saw, so that a desk never confirms one that the patient has just moved to.
+ */
+export const moveAppointment = async (tx, { id }, { status, reason, start, by, at }) => {
   const appointment = await lockAppointment(tx, id);
   if (appointment.status === status) return appointment;
+  if (start && msUntil(start, appointment.start) !== 0) throw new Problem('appointment_moved_on');
 
   const refusal = refusalOfMove(appointment, status, by.role, at);
   if (refusal) throw new Problem(refusal);

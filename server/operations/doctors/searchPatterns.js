@@ -3,12 +3,12 @@ const FILLERS = 'dr doctor doctors specialist specialists डॉ डॉक्ट
 /** A part of a specialty's name, and what families call that specialty. */
 const EVERYDAY_NAMES = {
   cardio: 'heart दिल हृदय',
-  dent: 'teeth tooth dental दाँत दांत दाँतों दांतों',
+  dent: 'teeth tooth dental दंत दाँत दांत दाँतों दांतों',
   dermat: 'skin hair त्वचा चर्म स्किन',
   'endocrin|diabet': 'diabetes sugar thyroid शुगर मधुमेह थायराइड',
   '\\ment\\M|laryng': 'ear nose throat कान नाक गला गले',
   gastro: 'stomach liver पेट',
-  '(general|internal|family) (med|phys|pract)': 'physician gp fever बुखार',
+  '(general|internal|family) (med|phys|pract)': 'physician gp fever बुखार सामान्य',
   'gyna?ec|obstet': 'women pregnancy स्त्री महिला',
   nephro: 'kidney किडनी गुर्दा',
   neuro: 'brain nerve दिमाग',
@@ -16,7 +16,7 @@ const EVERYDAY_NAMES = {
   'orthopa?ed': 'bone bones joint knee हड्डी',
   'pa?ediatr': 'child children kids baby बच्चे बच्चों शिशु',
   psych: 'mental मानसिक',
-  pulmon: 'lung lungs chest asthma दमा',
+  pulmon: 'lung lungs chest asthma दमा फेफड़ों',
   surg: 'surgeon surgeons सर्जन',
 };
 

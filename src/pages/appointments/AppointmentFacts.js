@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isOpen } from '../../../rules/appointments';
 import { useFormat } from '../../localization/useFormat';
+import { useSpecialtyName } from '../../localization/useSpecialtyName';
 import { addressOf } from '../../utilities/addressOf';
 import { dotted } from '../../utilities/dotted';
 import { Facts } from '../../widgets/Facts';
@@ -17,6 +18,7 @@ const Named = ({ name, detail, bold }) => (
 export const AppointmentFacts = ({ appointment, now }) => {
   const { t } = useTranslation('appointments', { keyPrefix: 'facts' });
   const format = useFormat();
+  const specialtyName = useSpecialtyName();
   const { kind, status, doctor, labTest, partner, member, reason, reminders } = appointment;
   const { listedPaise, pricePaise, cashbackPaise } = appointment;
   const isCall = kind === 'tele';
@@ -45,7 +47,7 @@ export const AppointmentFacts = ({ appointment, now }) => {
               bold
               name={doctor.name}
               detail={dotted(
-                doctor.specialty,
+                specialtyName(doctor.specialty),
                 isCall && t('registration', { number: doctor.registrationNo })
               )}
             />

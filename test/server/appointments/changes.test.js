@@ -89,6 +89,18 @@ test('a reschedule swaps the slots, moves the reminders and needs confirming afr
   assert.equal((await bookSlot(patient, { id: visit.slotId })).start, visit.start);
 });
 
+test('a desk cannot confirm a time that it has not seen', async () => {
+  const { desk, doctor, patient } = await makeHospital(world);
+  const { id, start } = await makeVisit(world, patient, doctor);
+  const slot = await makeSlot(world, doctor, { start: after(start, DAY) });
+  const moved = await patient.post(`/appointments/${id}/reschedule`, { slotId: slot.id });
+
+  const confirm = seen =>
+    desk.post(`/appointments/${id}/status`, { status: 'confirmed', start: seen });
+  await assert.rejects(confirm(start), { status: 409, code: 'appointment_moved_on' });
+  assert.equal((await confirm(moved.start)).status, 'confirmed');
+});
+
 test('a refused reschedule keeps the time that the patient had', async () => {
   const { hospital, doctor, patient } = await makeHospital(world);
   const visit = await makeVisit(world, patient, doctor);

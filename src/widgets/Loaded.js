@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
+import { ConnectionContext } from './frameContexts';
 import { ProblemCard } from './ProblemCard';
 import { Skeleton } from './Skeleton';
 
@@ -13,16 +15,21 @@ export const shownData = ({ data, currentData, error }) => {
   return [403, 404].includes(error.status) ? undefined : currentData;
 };
 
+/** A request that left before the phone knew it was offline fails as if the server were down. */
+const useNeedsNetwork = error =>
+  (!use(ConnectionContext).isOnline && error?.status >= 500) || error?.code === 'offline';
+
 /** The retry banner of a failed query. Offline has the frame's bar instead. */
 export const QueryProblem = ({ query: { error, refetch } }) =>
-  error?.code === 'offline' ? null : <ProblemCard problem={error} onRetry={refetch} />;
+  useNeedsNetwork(error) ? null : <ProblemCard problem={error} onRetry={refetch} />;
 
 /** Stands in for content that has not arrived. */
 export const Awaited = ({ query: { error } }) => {
   const { t } = useTranslation('common', { keyPrefix: 'connection' });
+  const needsNetwork = useNeedsNetwork(error);
   if (!error) return <Skeleton />;
   return (
-    error.code === 'offline' && (
+    needsNetwork && (
       <EmptyState icon="unsynced" tone="neutral" title={t('needed')} text={t('neededHint')} />
     )
   );

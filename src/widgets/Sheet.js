@@ -30,7 +30,7 @@ export const Sheet = ({ title, tag, footer, isList, onClose, children }) => {
         />
         <View style={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
           <Inline style={styles.head}>
-            <Inline grow>
+            <Inline grow style={styles.title}>
               <Text variant="h2" role="heading" aria-level={1}>
                 {title}
               </Text>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   },
   dialog: { marginBottom: spacing.huge, borderRadius: radii.sheet },
   head: { padding: spacing.tiny, paddingLeft: spacing.large, backgroundColor: colors.strip },
+  title: { paddingVertical: spacing.small },
   body: { gap: spacing.medium, padding: spacing.large },
   footer: {
     gap: spacing.small,

@@ -40,6 +40,7 @@ export const useRecordChoice = ({ memberId, type, hasCamera, onChoose }) => {
 
   const close = () => {
     setIsOpen(false);
+    setUploadId(null);
     sources.clear();
   };
   const choose = record => {

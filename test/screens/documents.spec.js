@@ -14,7 +14,7 @@ for (const [size, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }))
     await anjali.type('Search by patient', 'Zoya');
     await anjali.sees('No records match');
     await capture(anjali, `shared-records-no-match-${size}`);
-    await anjali.type('Search by patient', 'raghav');
+    await anjali.tap('Clear search');
     await anjali.tap(/^Lipid profile/);
     await anjali.tap('Zoom out');
     await capture(anjali, `document-${size}`, { withStates: true });
@@ -29,7 +29,8 @@ for (const [size, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }))
 
   tour(`sending a document on a ${size}`, async ({ open }) => {
     const kiran = await open(TEST_LOGINS.hospital, { viewport });
-    for (const step of ['Upcoming', /Raghav Nadkar/, /^Attach/]) await kiran.tap(step);
+    await kiran.type(/name or phone/, 'Raghav');
+    for (const step of [/Raghav Nadkar/, /^Attach/]) await kiran.tap(step);
     await capture(kiran, `attach-${size}`, { withStates: true });
     await kiran.pickFiles('File', [picked('ECG report.pdf')]);
     await capture(kiran, `attach-draft-${size}`);

@@ -62,7 +62,6 @@ export const RecordPage = ({ navigation, route: { params } }) => {
           <>
             <RecordCard record={record} />
             <SharesCard record={record} />
-            <ReadsCard recordId={record.id} />
             <Card isList>
               <Row icon="edit" title={t('record.edit')} onPress={() => setTask('edit')} />
               <Row
@@ -73,6 +72,7 @@ export const RecordPage = ({ navigation, route: { params } }) => {
               />
               <Row icon="delete" title={t('record.delete')} onPress={() => setTask('delete')} />
             </Card>
+            <ReadsCard recordId={record.id} />
             {task === 'edit' && <EditSheet {...sheet} form={form} />}
             {task === 'copy' && <CopySheet {...sheet} />}
             {task === 'delete' && <DeleteSheet {...sheet} onDeleted={navigation.goBack} />}

@@ -13,6 +13,7 @@ import { AppFrame } from '../../widgets/AppFrame';
 import { EmptyState } from '../../widgets/EmptyState';
 import { ListTools } from '../../widgets/ListTools';
 import { PagedTable } from '../../widgets/PagedList';
+import { PageScroll } from '../../widgets/PageScroll';
 import { SplitView } from '../../widgets/SplitView';
 import { OrderPane } from './OrderPane';
 import { useOrderColumns } from './useOrderColumns';
@@ -61,11 +62,13 @@ export const OrdersPage = () => {
           selectedId={selectedId}
           onSelect={({ id }) => setSelectedId(id)}
           empty={
-            <EmptyState
-              icon={q ? 'search' : 'queue'}
-              title={t(`${emptyKey}.title`)}
-              text={t(`${emptyKey}.text`)}
-            />
+            <PageScroll>
+              <EmptyState
+                icon={q ? 'search' : 'queue'}
+                title={t(`${emptyKey}.title`)}
+                text={t(`${emptyKey}.text`)}
+              />
+            </PageScroll>
           }
         />
       </SplitView>

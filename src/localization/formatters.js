@@ -13,6 +13,7 @@ import {
   msUntil,
   onIndiaClock,
 } from '../../rules/time';
+import { nameParts } from '../utilities/nameParts';
 import { formatRupees } from './formatRupees';
 
 const LOCALES = { en: enUS, hi };
@@ -63,10 +64,9 @@ export const formattersFor = (i18n, language = i18n.language) => {
     km: km => t('km', { km: km.toFixed(1) }),
     phone: phone => phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2'),
     memberName,
+    /** Passes over initials, so K. S. Raghav is Raghav. */
     firstName: member =>
-      memberName(member)
-        .split(' ')
-        .find(word => /^[^.]{3,}$/.test(word)) ?? memberName(member),
+      nameParts(memberName(member)).find(word => /^[^.]{3,}$/.test(word)) ?? memberName(member),
     /** Raghav Nadkar, 71 */
     nameAndAge: (member, now) =>
       member.dob ? `${memberName(member)}, ${ageAt(member.dob, now)}` : memberName(member),

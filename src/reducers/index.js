@@ -19,7 +19,7 @@ const wipedWithSession = ({ name, reducer }) => ({
 /** The slices kept on the phone, each sealed under its own name; `only` limits it to some fields. */
 export const STORED_SLICES = [
   { ...session, only: ['user'] },
-  { ...device, only: ['syncedAt'] },
+  { ...device, only: ['clockOffset', 'syncedAt'] },
   { ...appLock, only: ['userIds'] },
   preferences,
   reminders,

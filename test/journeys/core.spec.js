@@ -4,6 +4,7 @@ import { makeHospital, makeLabPrice } from '../support/makeAppointments.js';
 import { makeLabTest, makeMedicine } from '../support/makeCatalogue.js';
 import { pdfSaying } from '../support/makeRecords.js';
 import { expect, SMALL_PHONE, test } from './support/journey.js';
+import { openPayPage } from './support/openPayPage.js';
 import { wordsIn } from './support/wordsIn.js';
 
 const t = wordsIn('hi');
@@ -69,11 +70,8 @@ test('a newcomer does the core job in Hindi at 360 px, with nothing clipped and 
     await kamala.type(t('common:member.name'), 'Kamala Irungal');
     await kamala.pickDate(t('common:member.dob'), '1961-08-15');
     await tap(t('common:sexes.female'));
-    const [payPage] = await Promise.all([
-      kamala.page.context().waitForEvent('page'),
-      tap(t('common:patient.saveAndContinue')),
-    ]);
-    await payPage.getByRole('button', { name: /^Pay/ }).click();
+    const bank = await openPayPage(kamala, t('common:patient.saveAndContinue'));
+    await bank.tap(/^Pay/);
     await kamala.sees(t('orders:notes.placed', { amount: '₹80' }));
     await tap(t('common:back'));
   });

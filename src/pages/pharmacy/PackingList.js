@@ -40,7 +40,7 @@ export const PackingList = ({ order }) => {
     figures('qty', 40, ({ qty }) => <Text bold>{qty}</Text>),
     isTablet && figures('mrp', 72, item => formatRupees(lineListedPaise(item))),
     isTablet && figures('off', 36, item => `${item.discountPct}%`),
-    figures('total', 76, item => <Text variant="h4">{formatRupees(lineTotalPaise(item))}</Text>),
+    figures('total', 88, item => <Text variant="h4">{formatRupees(lineTotalPaise(item))}</Text>),
   ];
   const sums = [
     { label: t('sums.listed'), amount: formatRupees(order.subtotalPaise) },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, leafCorners, tones } from '../globalStyles';
 import { useFormat } from '../localization/useFormat';
+import { nameParts } from '../utilities/nameParts';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -21,9 +22,8 @@ export const Leaf = ({ icon, size = 48, tone = 'primary', children }) => (
 );
 
 const initialsOf = name =>
-  name
-    .replace(/^(dr|डॉ)[.\s]+/i, '')
-    .split(/\s+/, 2)
+  nameParts(name)
+    .slice(0, 2)
     .map(([letter]) => letter)
     .join('')
     .toUpperCase();

@@ -9,7 +9,6 @@ export const ICON_NAMES = {
   search: 'magnify',
   list: 'format-list-bulleted',
   map: 'map-outline',
-  ascending: 'arrow-up',
 
   // Doing
   add: 'plus',
@@ -81,7 +80,6 @@ export const ICON_NAMES = {
   pharmacy: 'storefront-outline',
   hospital: 'hospital-building',
   place: 'map-marker-outline',
-  locate: 'crosshairs-gps',
   calendar: 'calendar-blank-outline',
   reschedule: 'calendar-edit',
   monthly: 'calendar-sync-outline',

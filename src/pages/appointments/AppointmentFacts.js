@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isOpen } from '../../../rules/appointments';
+import { hasStarted, isOpen } from '../../../rules/appointments';
 import { useFormat } from '../../localization/useFormat';
 import { useSpecialtyName } from '../../localization/useSpecialtyName';
 import { addressOf } from '../../utilities/addressOf';
@@ -36,6 +36,7 @@ export const AppointmentFacts = ({ appointment, now }) => {
     },
   ];
   const paysAtDesk = !isCall && (isOpen(appointment) || isCompleted);
+  const hasReminders = reminders.length > 0 && !hasStarted(appointment, now);
 
   return (
     <Facts
@@ -62,7 +63,7 @@ export const AppointmentFacts = ({ appointment, now }) => {
         { label: t('reason'), value: reason },
         isCall && { label: t('fee'), value: money('paid', pricePaise) },
         ...(paysAtDesk ? deskTerms : []),
-        reminders.length > 0 && {
+        hasReminders && {
           label: t('reminders'),
           value: t('before', { count: reminders.length }),
         },

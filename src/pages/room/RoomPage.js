@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { roomState } from '../../../rules/teleconsults';
-import { useAppointmentQuery } from '../../api/appointments';
+import { useAppointment } from '../../hooks/useAppointment';
 import { useNow } from '../../hooks/useNow';
-import { usePolling } from '../../hooks/usePolling';
 import { useUser } from '../../hooks/useUser';
-import { withKnown } from '../../utilities/withKnown';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Loaded, shownData } from '../../widgets/Loaded';
 import { PageScroll } from '../../widgets/PageScroll';
@@ -23,7 +21,7 @@ export const RoomPage = ({ route }) => {
   const now = useNow();
   const isDoctor = useUser()?.role === 'doctor';
   const { appointmentId, known } = route.params;
-  const query = withKnown(useAppointmentQuery(appointmentId, usePolling()), known);
+  const query = useAppointment(appointmentId, known);
   const appointment = shownData(query);
   const [ending, setEnding] = useState(null);
   const [isAudioOnly, setIsAudioOnly] = useState(false);

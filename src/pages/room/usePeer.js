@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ageAt } from '../../../rules/time';
 import { useFormat } from '../../localization/useFormat';
+import { useSpecialtyName } from '../../localization/useSpecialtyName';
 import { dotted } from '../../utilities/dotted';
 
 /** How the room names whoever is at the other end: `{ name, shortName, about, registration? }`. */
 export const usePeer = ({ doctor, member, start }, isDoctor) => {
   const { t } = useTranslation('teleconsult');
   const format = useFormat();
+  const specialtyName = useSpecialtyName();
 
   if (isDoctor) {
     const { name, dob, sex } = member ?? {};
@@ -24,7 +26,7 @@ export const usePeer = ({ doctor, member, start }, isDoctor) => {
     name: doctor.name,
     shortName: doctor.name,
     about: dotted(
-      doctor.specialty,
+      specialtyName(doctor.specialty),
       member?.name && t('room.for', { name: format.firstName(member) })
     ),
     registration: t('booking:doctor.registration', { number: doctor.registrationNo }),

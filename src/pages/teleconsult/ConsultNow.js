@@ -4,6 +4,7 @@ import { useDoctorsInfiniteQuery } from '../../api/doctors';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePolling } from '../../hooks/usePolling';
 import { useFormat } from '../../localization/useFormat';
+import { useSpecialtyName } from '../../localization/useSpecialtyName';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
 import { InitialsLeaf, Leaf } from '../../widgets/Leaf';
@@ -18,6 +19,7 @@ const AT_A_TIME = 3;
 export const ConsultNow = ({ specialty, onPick }) => {
   const { t } = useTranslation('teleconsult', { keyPrefix: 'now' });
   const format = useFormat();
+  const specialtyName = useSpecialtyName();
   const isOnline = useIsOnline();
   const query = useDoctorsInfiniteQuery(
     { mode: 'tele', specialty, availableNow: true, limit: AT_A_TIME },
@@ -37,7 +39,7 @@ export const ConsultNow = ({ specialty, onPick }) => {
           key={doctor.id}
           leading={<InitialsLeaf name={doctor.name} tone="success" />}
           title={doctor.name}
-          subtitle={doctor.specialty}
+          subtitle={specialtyName(doctor.specialty)}
           trailing={<Text variant="h3">{format.rupees(doctor.teleFeePaise)}</Text>}
           onPress={() => onPick(doctor)}
         />

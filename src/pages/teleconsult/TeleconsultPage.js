@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDoctorsInfiniteQuery, useSpecialtiesQuery } from '../../api/doctors';
 import { useNow } from '../../hooks/useNow';
+import { useSpecialtyName } from '../../localization/useSpecialtyName';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
@@ -17,12 +18,18 @@ import { UnpaidHold } from './UnpaidHold';
 
 const Specialties = ({ chosen, onChange }) => {
   const { t } = useTranslation();
+  const specialtyName = useSpecialtyName();
   const { data: specialties = [] } = useSpecialtiesQuery({ mode: 'tele' });
   return (
     <SideScroll>
       <Chip label={t('all')} isSelected={!chosen} onPress={() => onChange(undefined)} />
       {specialties.map(({ name }) => (
-        <Chip key={name} label={name} isSelected={name === chosen} onPress={() => onChange(name)} />
+        <Chip
+          key={name}
+          label={specialtyName(name)}
+          isSelected={name === chosen}
+          onPress={() => onChange(name)}
+        />
       ))}
     </SideScroll>
   );

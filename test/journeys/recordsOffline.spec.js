@@ -147,22 +147,22 @@ test('after a 401, the next person sees and sends nothing of the last, whose upl
   await uploadPaper(phone, 'Her scan.pdf');
   await phone.sees('Upload failed');
 
+  let slow;
+  await phone.page.route('**/api/records/changes*', route =>
+    slow ? route.continue() : (slow = route)
+  );
+  // The app asks nothing new while an earlier request is still under way.
+  await expect.poll(() => phone.returnToApp().then(() => Boolean(slow))).toBe(true);
   await makeRecord(world, meera, { title: 'Her late report' });
-  let answerLate;
-  const holdAnswer = async route => {
-    const response = await route.fetch();
-    answerLate = () => route.fulfill({ response });
-  };
-  await phone.page.route('**/api/records/changes*', holdAnswer, { times: 1 });
-  await phone.returnToApp();
-  await expect.poll(() => answerLate).toBeDefined();
+  const response = await slow.fetch();
+  expect(await response.text()).toContain('Her late report');
   await deleteSessionsOf(world.database, meera.id);
   await phone.returnToApp();
 
   await phone.signIn(arun.phone);
   await phone.openTab('Records');
   await phone.sees('His tablets');
-  await answerLate();
+  await slow.fulfill({ response });
   await phone.page.unrouteAll();
   await phone.returnToApp();
   await phone.setOffline(true);

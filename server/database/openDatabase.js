@@ -13,7 +13,13 @@ const unlessDown = promise =>
     throw isOurFault ? cause : new Problem('unavailable', undefined, { cause });
   });
 
-const over = client => statementsOn(query => unlessDown(client.query(query)));
+// With pg's own promises, V8 keeps every result until a full collection. With a callback it does not.
+const senderFor = client => query =>
+  unlessDown(
+    new Promise((resolve, reject) => {
+      client.query(query, (error, result) => (error ? reject(error) : resolve(result)));
+    })
+  );
 
 /** The pool. It and each transaction answer `all`, `one`, `value` and `run`. */
 export const openDatabase = (databaseUrl, { poolSize = 10 } = {}) => {
@@ -25,19 +31,20 @@ export const openDatabase = (databaseUrl, { poolSize = 10 } = {}) => {
 
   const transaction = async work => {
     const client = await unlessDown(pool.connect());
+    const send = senderFor(client);
     let broken = false;
     try {
-      await unlessDown(client.query('begin'));
-      const result = await work(over(client));
-      await unlessDown(client.query('commit'));
+      await send('begin');
+      const result = await work(statementsOn(send));
+      await send('commit');
       return result;
     } catch (error) {
-      await client.query('rollback').catch(() => (broken = true));
+      await send('rollback').catch(() => (broken = true));
       throw error;
     } finally {
       client.release(broken);
     }
   };
 
-  return { ...over(pool), transaction, close: () => pool.end() };
+  return { ...statementsOn(senderFor(pool)), transaction, close: () => pool.end() };
 };

@@ -1,5 +1,5 @@
 import { Problem } from '../../rules/Problem.js';
-import { createIdentifier } from '../operations/accounts/identify.js';
+import { identify } from '../operations/accounts/identify.js';
 import { digest } from '../secrets.js';
 import { createRateLimit } from './rateLimit.js';
 
@@ -17,7 +17,6 @@ const attemptOf = ({ headers, routeOptions, params, body }, at) => ({
 
 /** Sets `request.caller` before any body is read, and refuses the roles that a route leaves out. */
 export const guardRoutes = async (server, context) => {
-  const identify = createIdentifier(context);
   const countRequest = await createRateLimit(server, context);
   server.decorateRequest('caller', null);
 
@@ -29,7 +28,7 @@ export const guardRoutes = async (server, context) => {
     const { roles } = request.routeOptions.config;
     const isOpen = roles === ANYONE || request.is404;
     const token = !isOpen && tokenOf(request);
-    if (token) request.caller = await identify(token);
+    if (token) request.caller = await identify(context, token);
     await countRequest(request);
 
     if (isOpen) return;

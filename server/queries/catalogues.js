@@ -1,4 +1,6 @@
+import { REGULAR_DISCOUNT_PCT } from '../../rules/pricing.js';
 import { identifier, sql, when } from '../database/sql.js';
+import { listLabTests, listMedicines } from './catalogueItems.js';
 
 /**
  * What can be searched: the items, what describes them beside a name, and who sells them from where.
@@ -7,15 +9,19 @@ import { identifier, sql, when } from '../database/sql.js';
 export const MEDICINES = {
   table: 'medicines',
   details: sql`concat_ws(' ', salt, strength, form)`,
+  listItems: listMedicines,
   sellerType: 'pharmacy',
-  shelf: sql`select medicine_id from stock`,
+  shelf: sql`select json_build_array(medicine_id, mrp_paise, ${REGULAR_DISCOUNT_PCT}::int) from stock`,
 };
 
 export const LAB_TESTS = {
   table: 'lab_tests',
   details: sql`kind`,
+  listItems: listLabTests,
   sellerType: 'lab',
-  shelf: sql`select test_id from lab_prices`,
+  shelf: sql`
+    select json_build_array(test_id, mrp_paise, case when offer then discount_pct else 0 end)
+    from lab_prices`,
 };
 
 /** How often each catalogue has changed, and under `sellers`, any partner or shelf. */
@@ -31,7 +37,7 @@ export const openCatalogue = async (tx, { table, details }) => {
   await tx.run(sql`set transaction isolation level repeatable read`);
   await tx.run(sql`
     declare catalogue no scroll cursor for
-    select id, name, ${details} as details, row_number() over (order by id) - 1 as id_rank
+    select id, name, ${details} as details
     from ${identifier(table)} order by lower(name) collate "C", id`);
   return tx.value(sql`select count(*) from ${identifier(table)}`);
 };
@@ -39,7 +45,7 @@ export const openCatalogue = async (tx, { table, details }) => {
 /** The next few rows, so that a catalogue is never all in memory. */
 export const readCatalogue = tx => tx.all(sql`fetch 500 from catalogue`);
 
-/** The ids of all that a partner lists or, given `available`, of what is in or out of stock. */
+/** The lines of all that a partner lists or, given `available`, of what is in or out of stock. */
 export const listShelf = (db, { shelf }, partnerId, available) =>
   db.value(sql`
     select to_json(array(

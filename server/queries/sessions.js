@@ -1,15 +1,20 @@
+import { batched } from '../database/batched.js';
 import { rowValues, sql } from '../database/sql.js';
 
 export const insertSession = (db, session) =>
   db.run(sql`insert into sessions ${rowValues(session)}`);
 
-/** Who holds each of these tokens, with what the routes need to scope their queries. */
-export const findCallers = (db, tokenHashes) =>
-  db.all(sql`
+const listHolders = batched(
+  { tokenHash: 'text' },
+  ({ tokenHash }) => sql`
     select s.token_hash, s.last_used_at, u.id, u.role, u.city_id, u.partner_id,
       case when u.role = 'doctor' then (select id from doctors where user_id = u.id) end as doctor_id
     from sessions s join users u on u.id = s.user_id
-    where s.token_hash = any(${tokenHashes}) and u.active`);
+    where s.token_hash = ${tokenHash} and u.active`
+);
+
+/** Who holds a token, with what the routes need to scope their queries. */
+export const findCaller = async (db, tokenHash) => (await listHolders(db, { tokenHash }))[0];
 
 export const touchSession = (db, tokenHash, at) =>
   db.run(sql`update sessions set last_used_at = ${at} where token_hash = ${tokenHash}`);

@@ -1,5 +1,4 @@
 import { id, input, nullable, string } from '../http/schemas.js';
-import { loadLabTests } from '../operations/catalogue/offers.js';
 import { searchCity } from '../operations/search/searchCity.js';
 import { LAB_TESTS } from '../queries/catalogues.js';
 import { offers, resultsOf, searching } from './shapes/catalogue.js';
@@ -12,7 +11,6 @@ export const routes = [
     roles: ['patient'],
     query: input({}, searching),
     response: resultsOf({ id, name: string, kind: string, preparation: nullable(string), offers }),
-    handle: (context, { caller, query }) =>
-      searchCity(context, caller, query, { catalogue: LAB_TESTS, load: loadLabTests }),
+    handle: (context, { caller, query }) => searchCity(context, caller, query, LAB_TESTS),
   },
 ];

@@ -13,7 +13,6 @@ import {
   string,
 } from '../http/schemas.js';
 import { comparePharmacies, describeMedicine } from '../operations/catalogue/compareMedicines.js';
-import { loadMedicines } from '../operations/catalogue/offers.js';
 import { priceOrder } from '../operations/orders/quoteOrder.js';
 import { searchCity } from '../operations/search/searchCity.js';
 import { MEDICINES } from '../queries/catalogues.js';
@@ -35,8 +34,7 @@ export const routes = [
     roles: ['patient'],
     query: input({}, searching),
     response: resultsOf(medicine),
-    handle: (context, { caller, query }) =>
-      searchCity(context, caller, query, { catalogue: MEDICINES, load: loadMedicines }),
+    handle: (context, { caller, query }) => searchCity(context, caller, query, MEDICINES),
   },
   {
     method: 'GET',

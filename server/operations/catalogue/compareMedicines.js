@@ -1,40 +1,43 @@
 import { distanceKm } from '../../../rules/distance.js';
 import { cheaperPerUnit } from '../../../rules/packs.js';
 import { found } from '../../../rules/Problem.js';
+import { listEquivalentIds, listMedicines } from '../../queries/catalogueItems.js';
 import { MEDICINES } from '../../queries/catalogues.js';
 import { findCity } from '../../queries/cities.js';
 import { liveCatalogue } from '../search/liveCatalogue.js';
-import { loadEquivalents, loadMedicines } from './offers.js';
 
 const MOST_ALTERNATIVES = 5;
 
 const pharmaciesAround = async (context, { cityId }, { lat, lon }) => {
   const isFromCentre = lat === undefined || lon === undefined;
-  const [{ market }, origin] = await Promise.all([
+  const [catalogue, origin] = await Promise.all([
     liveCatalogue(context, MEDICINES),
     isFromCentre ? findCity(context.database, cityId) : { lat, lon },
   ]);
-  const { sellers } = await market(cityId);
-  const pharmacies = [...sellers.values()]
+  const market = await catalogue.market(cityId);
+  const pharmacies = market.sellers
     .map(seller => ({ ...seller, distanceKm: distanceKm(origin, seller) }))
     .sort((a, b) => a.distanceKm - b.distanceKm);
-  return { sellers, pharmacies, isFromCentre };
+  return { market, pharmacies, isFromCentre };
 };
 
 /** The city's pharmacies, nearest first, and what each asks for these medicines. */
 export const comparePharmacies = async (context, caller, { medicineIds, ...position }) => {
-  const { sellers, pharmacies, isFromCentre } = await pharmaciesAround(context, caller, position);
-  const medicines = await loadMedicines(context.database, medicineIds, sellers);
+  const { market, pharmacies, isFromCentre } = await pharmaciesAround(context, caller, position);
+  const medicines = market.withOffers(await listMedicines(context.database, { ids: medicineIds }));
   return { items: pharmacies, next: null, medicines, isFromCentre };
 };
 
 /** One medicine with its offers, the city's pharmacies, and the same salt at a lower price. */
 export const describeMedicine = async (context, caller, id, position) => {
-  const { sellers, ...around } = await pharmaciesAround(context, caller, position);
-  const [[medicine], equivalents] = await Promise.all([
-    loadMedicines(context.database, [id], sellers),
-    loadEquivalents(context.database, id, sellers),
+  const [{ market, ...around }, equivalentIds] = await Promise.all([
+    pharmaciesAround(context, caller, position),
+    listEquivalentIds(context.database, id),
   ]);
+  const ids = [id, ...equivalentIds.filter(market.sells)];
+  const [medicine, ...equivalents] = market.withOffers(
+    await listMedicines(context.database, { ids })
+  );
   const alternatives = cheaperPerUnit(found(medicine), equivalents).slice(0, MOST_ALTERNATIVES);
   // In the order that checkout would choose: the cheapest, then the nearest.
   const offers = around.pharmacies

@@ -1,4 +1,4 @@
-import { MINUTES_A_DAY, modesServing, openDates } from '../../../rules/schedules.js';
+import { MINUTES_A_DAY, modesServing, openDates, SLOT_MODES } from '../../../rules/schedules.js';
 import { indiaInstant } from '../../../rules/time.js';
 import { countTimesByDay, listFreeSlots } from '../../queries/freeSlots.js';
 
@@ -6,7 +6,7 @@ import { countTimesByDay, listFreeSlots } from '../../queries/freeSlots.js';
 const filterFor = ({ ownerType, ownerId, mode }, firstDate, lastDate, now) => ({
   ownerType,
   ownerId,
-  modes: mode && modesServing(mode),
+  modes: mode ? modesServing(mode) : SLOT_MODES,
   from: new Date(Math.max(indiaInstant(firstDate), now.getTime() + 1)),
   until: indiaInstant(lastDate, MINUTES_A_DAY),
 });

@@ -2,6 +2,7 @@ import { closedUp, wordsOf } from '../../../rules/words.js';
 import { openCatalogue, readCatalogue } from '../../queries/catalogues.js';
 import { createIdTable } from './idTable.js';
 import { inverted, linkTo, packLists, placeOf, targetOf } from './links.js';
+import { createWordTree } from './wordTree.js';
 
 const PLACES = { startOfName: 0, name: 1, details: 2 };
 
@@ -35,7 +36,7 @@ const readItems = async (tx, catalogue) => {
         counts[item] += 1;
       });
       nameLengths[item] = row.name.length;
-      ids.set(item, row);
+      ids.set(item, row.id);
       item += 1;
     }
     linkParts.push(new Uint32Array(links));
@@ -45,7 +46,7 @@ const readItems = async (tx, catalogue) => {
 
 /**
  * A catalogue's words, and which items have them. Items are numbered in the order of their names
- * and words alphabetically. Names and prices are not kept: they are read afresh for each page.
+ * and words alphabetically. Names and MRPs are not kept: they are read afresh for each page.
  */
 export const buildIndex = async (database, catalogue) => {
   const { size, ids, nameLengths, arrivals, counts, linkParts } = await database.transaction(tx =>
@@ -61,7 +62,7 @@ export const buildIndex = async (database, catalogue) => {
   return {
     size,
     ids,
-    words,
+    words: createWordTree(words),
     wordsByItem,
     itemsByWord: inverted(wordsByItem, words.length),
     nameLengths,

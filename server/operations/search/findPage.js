@@ -52,8 +52,12 @@ export const findPage = (index, { q = '', after, limit }, { stocked, within }) =
     if (key > lastKey) keepIfAmongLeast(keys, key, limit + 1);
   };
 
+  // In the order of their names, nothing can outrank a page of stocked items.
+  const firstUnstocked = rankOf(0, false, 0) * size;
+  const isSettled = () => keys.length > limit && keys[limit] < firstUnstocked;
+  if (isBlank) for (let item = 0; item < size && !isSettled(); item += 1) consider(item, 0);
+
   let firstGuess = rankOf(COSTS.typo, true, 0) * size;
-  if (isBlank) for (let item = 0; item < size; item += 1) consider(item, 0);
   for (const { readings, isGuess } of readingsOf(words, q)) {
     if (isGuess) firstGuess = 0;
     matchItems(index, readings, consider);

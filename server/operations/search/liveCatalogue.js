@@ -5,6 +5,8 @@ import { listShelf, readRevisions } from '../../queries/catalogues.js';
 import { listSellers } from '../../queries/sellers.js';
 import { buildIndex } from './buildIndex.js';
 import { itemSetOf } from './itemSet.js';
+import { createMarket } from './market.js';
+import { packShelf } from './shelf.js';
 
 /** Gives `keep(key, revision, load)`, which loads again only for a later revision or after a failure. */
 const createKeeper = () => {
@@ -45,27 +47,21 @@ export const liveCatalogue = async ({ database, clock }, catalogue) => {
     keep: createKeeper(),
   }));
 
-  const loadShelf = async (partnerId, available) => {
-    const ids = await listShelf(database, catalogue, partnerId, available);
-    return new Uint32Array(ids.map(index.ids.itemOf).filter(item => item !== undefined));
-  };
+  const loadShelf = async (partnerId, available) =>
+    packShelf(index, await listShelf(database, catalogue, partnerId, available));
 
   const loadMarket = async place => {
     const sellers = await listSellers(database, catalogue.sellerType, place);
-    const shelves = [];
-    for (const { id, revision } of sellers) {
-      shelves.push(await keep(id, revision, () => loadShelf(id, true)));
+    for (const seller of sellers) {
+      seller.shelf = await keep(seller.id, seller.revision, () => loadShelf(seller.id, true));
     }
-    return {
-      sellers: new Map(sellers.map(seller => [seller.id, seller])),
-      stocked: itemSetOf(index, shelves),
-    };
+    return createMarket(index, sellers);
   };
 
   return {
     index,
     shelf: async (partnerId, available) =>
-      itemSetOf(index, [await loadShelf(partnerId, available)]),
+      itemSetOf(index, [(await loadShelf(partnerId, available)).items]),
     market: async cityId => {
       // Licences lapse at midnight, so each day has markets of its own.
       const today = indiaDate(clock.now());

@@ -49,7 +49,7 @@ export const soundAlikes = (words, typed) => {
   const alikes = [];
   for (const start of startsOf(typed, consonants)) {
     const { from, to } = spanOf(words, start) ?? {};
-    for (let word = from; word < to; word += 1) if (pattern.test(words[word])) alikes.push(word);
+    for (let word = from; word < to; word += 1) if (pattern.test(words.at(word))) alikes.push(word);
   }
   return alikes;
 };

@@ -1,42 +1,33 @@
-/** Look-ups in a sorted list of words, where those that begin alike are one span, `{ from, to }`. */
-import { firstWhere } from './firstWhere.js';
+import { ROOT } from './wordTree.js';
 
-/** The words that begin with `start`, or null. `isWhole` says that the first is `start` itself. */
-export const spanOf = (words, start, within = { from: 0, to: words.length }) => {
-  const from = firstWhere(within.from, within.to, i => words[i] >= start);
-  if (from === within.to || !words[from].startsWith(start)) return null;
-
-  const to = firstWhere(from, within.to, i => !words[i].startsWith(start));
-  return { from, to, isWhole: words[from] === start };
+/** The span of the words that begin with `start`, or null. */
+export const spanOf = (words, start) => {
+  const node = words.follow(ROOT, start);
+  return node === null ? null : words.spanAt(node);
 };
-
-const isSameAs = a => b => a.from === b.from && a.to === b.to && a.isWhole === b.isWhole;
 
 /** The spans that `typed` would begin with one letter removed, swapped, replaced or added. */
 export const spansOneTypoFrom = (words, typed) => {
-  const spans = [];
-  let within = spanOf(words, '');
+  const reached = new Set();
+  const follow = (node, text) => {
+    const end = words.follow(node, text);
+    if (end !== null) reached.add(end);
+  };
 
   // Only letters that some word has at that place are tried, so this works in any script.
-  for (let at = 0; within && at <= typed.length; at += 1) {
-    const [head, rest] = [typed.slice(0, at), typed.slice(at)];
-    spans.push(spanOf(words, head + rest.slice(1), within));
-    if (rest.length > 1)
-      spans.push(spanOf(words, head + rest[1] + rest[0] + rest.slice(2), within));
-
-    for (let from = within.from + Number(within.isWhole); from < within.to;) {
-      const longerHead = words[from].slice(0, at + 1);
-      const branch = spanOf(words, longerHead, { from, to: within.to });
-      spans.push(
-        spanOf(words, longerHead + rest.slice(1), branch),
-        spanOf(words, longerHead + rest, branch)
-      );
-      from = branch.to;
-    }
-    within = spanOf(words, typed.slice(0, at + 1), within);
+  for (let at = 0, head = ROOT; head !== null && at < typed.length; at += 1) {
+    const [rest, tail] = [typed.slice(at), typed.slice(at + 1)];
+    follow(head, tail);
+    if (tail) follow(head, tail[0] + typed[at] + tail.slice(1));
+    words.eachChild(head, child => {
+      follow(child, tail);
+      follow(child, rest);
+    });
+    head = words.follow(head, typed[at]);
   }
 
-  // Several edits lead to one span, or back to `typed`, whose span `within` now is.
-  const isNew = span => span && !(within && span.from >= within.from && span.to <= within.to);
-  return spans.filter(isNew).filter((span, at, all) => all.findIndex(isSameAs(span)) === at);
+  // Some edits lead back to the words that `typed` itself begins.
+  const own = spanOf(words, typed);
+  const isOwn = ({ from, to }) => own && from >= own.from && to <= own.to;
+  return [...reached].map(words.spanAt).filter(span => !isOwn(span));
 };

@@ -35,7 +35,8 @@ export const forgivingTerm = (words, typed) => {
 
   const mayBeUnfinished = term.length === 0 && typed.length > LEAST_LETTERS.unknown;
   for (const span of spansOneTypoFrom(words, typed)) {
-    if (words[span.from].length >= LEAST_LETTERS.unknown) term.push(...wholeWord(span, COSTS.typo));
+    if (words.at(span.from).length >= LEAST_LETTERS.unknown)
+      term.push(...wholeWord(span, COSTS.typo));
     if (mayBeUnfinished) term.push(longerWords(span, 2 * COSTS.typo));
   }
   return term;

@@ -7,7 +7,7 @@ import {
   recordJoin,
   ringRoom,
 } from '../../queries/calls.js';
-import { findCallers } from '../../queries/sessions.js';
+import { findCaller } from '../../queries/sessions.js';
 import { openClaims, sealClaims } from '../../secrets.js';
 import { lockAppointment } from '../appointments/moveAppointment.js';
 import { announceDoctor } from './announceDoctor.js';
@@ -17,7 +17,7 @@ const PURPOSE = 'join token';
 const REFUSALS = { early: 'room_not_open', closed: 'room_closed' };
 
 /** A join token is tied to the session that asked for it, so signing out ends it too. */
-export const findHolder = async (db, { session }) => (await findCallers(db, [session]))[0];
+export const findHolder = (db, { session }) => findCaller(db, session);
 
 /** What the appointment's patient or doctor needs to join its call, while the room is open. */
 export const issueJoinToken = async ({ database, clock, settings }, caller, appointmentId) => {

@@ -38,7 +38,6 @@ export const useLabPriceColumns = () => {
     { title: t('amount.listed'), width: 130, isNumber: true, cell: listed },
     { title: t('amount.discount'), width: 130, isNumber: true, cell: discount },
     { title: t('prices.patientPays'), width: 130, isNumber: true, cell: price },
-    { width: 24, cell: () => null },
     { title: t('columns.status'), width: 140, cell: tag },
     action,
   ];

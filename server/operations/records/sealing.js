@@ -1,4 +1,4 @@
-/** The stored file format, which docs/records.md describes. */
+/** The stored file format, which docs/security.md describes. */
 import { createCipheriv, createDecipheriv } from 'node:crypto';
 
 import { keyFor } from '../../secrets.js';

@@ -44,7 +44,7 @@ test('every notice has a text for each of its channels, in each language', () =>
 });
 
 test('the docs list every SMS text as an operator must register it', async () => {
-  const docs = await readFile(new URL('../../../docs/messages.md', import.meta.url), 'utf8');
+  const docs = await readFile(new URL('../../../docs/operations.md', import.meta.url), 'utf8');
   for (const wording of Object.values(SMS_TEMPLATES).flatMap(Object.values)) {
     assert.ok(docs.includes(wording.replace(/{\w+}/g, '{#var#}')), wording);
   }

@@ -1,9 +1,8 @@
-import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 
 import { createServer } from '../server/createServer.js';
 import { migrate } from '../server/database/migrate.js';
-import { sql } from '../server/database/sql.js';
 import { serve, stopOnSignal } from '../server/serve.js';
 import { loadEnvironment, SettingsError } from '../server/settings.js';
 import { loadDemo } from './demo/loadDemo.js';
@@ -27,21 +26,12 @@ ${Object.values(TEST_LOGINS)
   .join('\n')}
 `;
 
-/** The database outlives a clone, but its records' files lie in that clone's .data folder. */
-const warnOfMissingFiles = async ({ database }, databaseName) => {
-  if (!(await database.value(sql`select exists (select from records)`))) return;
-  console.warn(
-    `The records in ${databaseName} will not open, since .data does not hold their files. ` +
-      'For a fresh demo, drop that database or name another in DATABASE_URL.'
-  );
-};
-
 const start = async () => {
   const { HOST, PORT, PREVIEW_PORT, LOG_LEVEL, TURN_URLS, TURN_SECRET } = loadEnvironment();
   const ports = await choosePorts({ HOST, PORT, PREVIEW_PORT });
   const databaseName = nameOfDatabase(developmentDatabaseUrl());
-  const dataPath = fileURLToPath(new URL(`../.data/${databaseName}`, import.meta.url));
-  const isNewClone = !existsSync(dataPath);
+  // Outside the clone, like the database whose records these files belong to.
+  const dataPath = join(homedir(), '.kushal-dev', databaseName);
 
   const {
     services,
@@ -61,7 +51,6 @@ const start = async () => {
     { port: ports.processor, ledgerFile: `${dataPath}-processor.json` }
   );
   await migrate(services.settings.databaseUrl);
-  if (isNewClone) await warnOfMissingFiles(services, databaseName);
 
   const server = await createServer(services);
   letBrowsersDownload(server);

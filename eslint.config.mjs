@@ -62,7 +62,7 @@ const zones = [
 const APP_FILES = ['index.js', 'src/**', 'dev/web/**', 'test/app/**'];
 
 export default [
-  { ignores: ['out', '.data', 'android', 'ios', 'vendor'] },
+  { ignores: ['out', 'android', 'ios', 'vendor'] },
   js.configs.recommended,
   {
     plugins: { 'import-x': importX },

@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
 
+import { normalizeIP } from '@fastify/rate-limit';
+
 import { CODE } from '../../../rules/accounts.js';
 import { Problem } from '../../../rules/Problem.js';
 import { after, before, HOUR, msUntil, SECOND } from '../../../rules/time.js';
@@ -33,7 +35,8 @@ const assertWithinLimits = async (tx, hashes, now) => {
  */
 export const sendCode = async ({ database, clock, settings }, { address, deliver, ...claim }) => {
   const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
-  const addressHash = sign(settings, 'code address', address);
+  // One IPv6 subscriber has a whole /64 of addresses, so they count as one.
+  const addressHash = sign(settings, 'code address', normalizeIP(address));
   const hashes = { ...hashesOf(settings, claim, code), addressHash };
 
   const id = await database.transaction(async tx => {

@@ -84,6 +84,21 @@ test('one address gets 300 codes an hour', async () => {
   assert.deepEqual(refusals, ['too_many_codes', 'too_many_codes']);
 });
 
+test('the addresses of one IPv6 network share those 300', async () => {
+  const askFrom = async remoteAddress => {
+    const request = {
+      method: 'POST',
+      url: '/auth/otp',
+      body: { phone: newPhone() },
+      remoteAddress,
+    };
+    return (await world.server.inject(request)).statusCode;
+  };
+  await Promise.all(Array.from({ length: 300 }, (_, n) => askFrom(`2001:db8:0:1::${n}`)));
+  assert.equal(await askFrom('2001:db8:0:1::ffff'), 429);
+  assert.equal(await askFrom('2001:db8:0:2::1'), 200);
+});
+
 test('a gateway that is down says so, and costs the user no wait', async () => {
   const phone = newPhone();
   sms.isDown = true;

@@ -4,6 +4,7 @@ import { cityAround, READING_LIFETIME } from '../../rules/weather.js';
 import {
   countOrphanedBookings,
   listFailedRefunds,
+  listStalledOrders,
   surveyCity,
   surveyDoctors,
   surveyPartners,
@@ -11,6 +12,7 @@ import {
 import { plainRupees } from './plainRupees.js';
 
 const LICENCE_WARNING_DAYS = 30;
+const STALLED_ORDER_DAYS = 3;
 const NO_SLOTS = 'has no free slots in the next week: import hours';
 
 const licenceGap = ({ licenceExpiry }, today) => {
@@ -42,6 +44,9 @@ const partnerGaps = (partner, city, today) =>
 const orphanGap = ({ name, count }) =>
   `${name} takes no more bookings but still has ${count}: have the desk keep or cancel each.`;
 
+const stalledGap = ({ name, number }) =>
+  `${name} has not delivered an order in ${STALLED_ORDER_DAYS} days: call them, or cancel-order ${orderCode(number)}`;
+
 const refundGap = ({ id, amountPaise, orderNumber }) => {
   const purchase = orderNumber ? `order ${orderCode(orderNumber)}` : 'a teleconsult';
   return `A refund of ₹${plainRupees(amountPaise)} for ${purchase} failed: retry-refund ${id}`;
@@ -65,6 +70,7 @@ export const findGaps = async (db, cityId, now) => {
     !(weatherAt > before(now, READING_LIFETIME)) &&
       'There is no weather reading from the last 24 hours: import weather or cpcb.',
     ...(await countOrphanedBookings(db, cityId, now)).map(orphanGap),
+    ...(await listStalledOrders(db, cityId, before(now, STALLED_ORDER_DAYS * DAY))).map(stalledGap),
     ...(await listFailedRefunds(db, cityId)).map(refundGap),
   ].filter(Boolean);
 };

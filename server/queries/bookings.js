@@ -1,4 +1,6 @@
+import { indiaDate } from '../../rules/time.js';
 import { rowValues, sql, when } from '../database/sql.js';
+import { isLicensedOn } from './sellers.js';
 
 const overlapping = ({ memberId, start, endsAt, exceptId }) => sql`
   exists (
@@ -15,20 +17,20 @@ const doctorTerms = doctorId => sql`
   from doctors d join partners p on p.id = d.partner_id
   where d.id = ${doctorId} and d.active and p.active`;
 
-const labTerms = (partnerId, testId) => sql`
+const labTerms = (partnerId, testId, now) => sql`
   select partner_id, mrp_paise, discount_pct from lab_offers
-  where partner_id = ${partnerId} and test_id = ${testId}`;
+  where partner_id = ${partnerId} and test_id = ${testId} and ${isLicensedOn(indiaDate(now))}`;
 
 const TERMS_OF_KIND = {
   doctor: ({ doctorId, partnerId }) => sql`${doctorTerms(doctorId)} and p.id = ${partnerId}`,
-  lab: ({ partnerId, labTestId }) => labTerms(partnerId, labTestId),
+  lab: ({ partnerId, labTestId }, now) => labTerms(partnerId, labTestId, now),
   tele: ({ doctorId }) =>
     sql`select from doctors where id = ${doctorId} and active and tele_enabled`,
 };
 
 /** Whether what an appointment was made for can still be booked, at the same place. */
-export const isStillOffered = (db, appointment) =>
-  db.value(sql`select exists (${TERMS_OF_KIND[appointment.kind](appointment)})`);
+export const isStillOffered = (db, appointment, now) =>
+  db.value(sql`select exists (${TERMS_OF_KIND[appointment.kind](appointment, now)})`);
 
 /** All that decides a booking, in one round trip. `partnerId` is null if it is not on offer. */
 export const findBookingFacts = (db, slot, { userId, memberId, labTestId }, now) =>
@@ -38,7 +40,7 @@ export const findBookingFacts = (db, slot, { userId, memberId, labTestId }, now)
         where user_id = ${userId} and start > ${now} and charge_id is null
           and status in ('booked', 'confirmed')) as unpaid_count
     from members m
-    left join (${labTestId ? labTerms(slot.ownerId, labTestId) : doctorTerms(slot.ownerId)}) terms
+    left join (${labTestId ? labTerms(slot.ownerId, labTestId, now) : doctorTerms(slot.ownerId)}) terms
       on true
     where m.id = ${memberId} and m.owner_id = ${userId}`);
 

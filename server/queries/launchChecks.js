@@ -28,16 +28,24 @@ export const surveyCity = (db, cityId) =>
       (select max(time) from weather where city_id = ${cityId} and not is_forecast) as weather_at
     from cities where id = ${cityId}`);
 
-/** Upcoming bookings with a doctor or at a partner that has since been made inactive. */
+/** Upcoming bookings with a doctor or at a partner since made inactive, or whose doctor has moved. */
 export const countOrphanedBookings = (db, cityId, now) =>
   db.all(sql`
-    select coalesce(d.name, p.name) as name, count(*)
+    select concat_ws(' at ', d.name, p.name) as name, count(*)
     from partners p
     join appointments a on a.partner_id = p.id
     left join doctors d on d.id = a.doctor_id
     where p.city_id = ${cityId} and a.start > ${now} and a.status in ('booked', 'confirmed')
-      and (not p.active or not d.active)
+      and (not p.active or not d.active or (a.kind = 'doctor' and d.partner_id <> p.id))
     group by 1 order by 1`);
+
+/** The patient cannot cancel these, and no job does, since the medicines may have arrived. */
+export const listStalledOrders = (db, cityId, placedBefore) =>
+  db.all(sql`
+    select o.number, p.name from partners p join orders o on o.partner_id = p.id
+    where p.city_id = ${cityId} and o.status in ('accepted', 'out_for_delivery')
+      and o.placed_at <= ${placedBefore}
+    order by o.number`);
 
 /** A teleconsult belongs to no city, so its refund is listed for each. */
 export const listFailedRefunds = (db, cityId) =>

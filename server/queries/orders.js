@@ -29,6 +29,9 @@ export const updateOrder = (db, id, changes) =>
 export const findOrderByCharge = (db, chargeId) =>
   db.one(sql`select * from orders where charge_id = ${chargeId}`);
 
+export const findOrderByNumber = (db, number) =>
+  db.one(sql`select * from orders where number = ${number}`);
+
 export const listOpenOrders = (db, userId) =>
   db.all(sql`
     select * from orders where user_id = ${userId} and status = any(${OPEN_ORDER_STATUSES}) order by id`);

@@ -1,9 +1,12 @@
 import { sql } from '../database/sql.js';
 
+/** A licence holds through its expiry date. */
+export const isLicensedOn = date => sql`(licence_expiry is null or licence_expiry >= ${date})`;
+
 /** Whether the partner `p` may sell in this city today: active, licensed and, if a lab, accredited. */
 const sellsIn = ({ cityId, today }) => sql`
   p.city_id = ${cityId} and p.active and (p.type <> 'lab' or p.accredited)
-  and (p.licence_expiry is null or p.licence_expiry >= ${today})`;
+  and ${isLicensedOn(today)}`;
 
 export const findOpenPharmacy = (db, id, place) =>
   db.one(sql`

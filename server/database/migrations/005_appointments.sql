@@ -114,7 +114,8 @@ create index on reminders (send_at) where not sent;
 create view lab_offers as
 select price.test_id, price.partner_id, price.mrp_paise, switches.offer,
   case when switches.offer then price.discount_pct else 0 end as discount_pct,
-  lab.name as partner_name, lab.city_id, lab.address, lab.locality, lab.lat, lab.lon
+  lab.name as partner_name, lab.city_id, lab.address, lab.locality, lab.lat, lab.lon,
+  lab.licence_expiry
 from lab_prices price
 join lab_tests test on test.id = price.test_id
 join partners lab on lab.id = price.partner_id

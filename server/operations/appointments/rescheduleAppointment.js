@@ -14,7 +14,7 @@ const swapSlot = async (tx, appointment, { slotId, by, at }) => {
   const { id, memberId, start: previousStart } = appointment;
   const refusal = refusalOfReschedule(appointment, at);
   if (refusal) throw new Problem(refusal);
-  if (!(await isStillOffered(tx, appointment))) throw new Problem('not_bookable');
+  if (!(await isStillOffered(tx, appointment, at))) throw new Problem('not_bookable');
 
   const { id: seatId, start, endsAt, mode } = await claimSlot(tx, slotId, at);
   if (!modesServing(appointment.mode).includes(mode)) throw new Problem('slot_of_another');

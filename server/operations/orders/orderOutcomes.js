@@ -1,4 +1,4 @@
-/** The moves that nobody asks for. */
+/** The moves that neither the patient nor the pharmacy asks for. */
 import { findOrderByCharge, lockOrder } from '../../queries/orders.js';
 import { moveOrder } from './moveOrder.js';
 
@@ -22,3 +22,9 @@ export const cancelUnanswered = ({ database, clock }, { id }) =>
     if (order.status !== 'placed') return;
     await moveOrder(tx, order, { status: 'cancelled', reason: 'unanswered', by, at: clock.now() });
   });
+
+/** The operator's way out for a patient whose pharmacy accepted an order and then fell silent. */
+export const cancelUndelivered = ({ database, clock }, order) =>
+  database.transaction(tx =>
+    moveOrder(tx, order, { status: 'cancelled', reason: 'undelivered', by, at: clock.now() })
+  );

@@ -1,19 +1,13 @@
 /** Records that staff attached to an appointment. */
 import { sql } from '../database/sql.js';
+import { ownedBy } from './appointmentViews.js';
 import { wasSentBy } from './recordAccess.js';
 import { recordsOpenTo } from './records.js';
-
-const IS_OWN_VISIT = {
-  doctor: ({ doctorId }) => sql`a.doctor_id = ${doctorId}`,
-  partner: ({ partnerId }) => sql`a.partner_id = ${partnerId}`,
-  concierge: ({ id }) =>
-    sql`exists (select from concierge_tasks where appointment_id = a.id and agent_id = ${id})`,
-};
 
 export const findVisitFor = (db, staff, id) =>
   db.one(sql`
     select a.id, a.user_id, a.member_id, a.status from appointments a
-    where a.id = ${id} and ${IS_OWN_VISIT[staff.role](staff)}`);
+    where a.id = ${id} and ${ownedBy(staff)}`);
 
 export const countDocuments = (db, appointmentId) =>
   db.value(sql`select count(*) from records where appointment_id = ${appointmentId}`);

@@ -1,6 +1,7 @@
 import { ORDER_STAGES } from '../../rules/orders.js';
 import { selectPage } from '../database/paging.js';
 import { sql, when } from '../database/sql.js';
+import { PHONE_SPELLINGS } from './mentions.js';
 import { isRefillDue } from './refills.js';
 import { refundsOf } from './refunds.js';
 
@@ -36,7 +37,7 @@ const seenBy = ({ role, id, partnerId }) =>
 const matching = words => sql`
   concat_ws(' ', 'k' || o.number,
     (select name from members where id = o.member_id),
-    (select concat_ws(' ', name, phone) from users where id = o.user_id)
+    (select concat_ws(' ', name, ${PHONE_SPELLINGS}) from users where id = o.user_id)
   ) ilike all (${words.map(word => `%${word}%`)})`;
 
 export const findOrderFor = (db, caller, id) =>

@@ -1,5 +1,6 @@
 import { selectPage } from '../database/paging.js';
 import { assignments, rowValues, sql, when } from '../database/sql.js';
+import { mentions } from './mentions.js';
 import { isLiveShare, isOpenTo } from './recordAccess.js';
 
 const CHANGES_A_REPLY = 1000;
@@ -33,7 +34,7 @@ export const listRecords = (db, owner, { memberId, type, q, ...page }, now) =>
     sql`${recordsOpenTo(owner, now)}
       ${when(memberId, sql`and r.member_id = ${memberId}`)}
       ${when(type, sql`and r.type = ${type}`)}
-      ${when(q, sql`and strpos(lower(r.title), lower(trim(${q}))) > 0`)}`,
+      ${mentions(sql`r.title`, q)}`,
     { ...page, by: { date: sql`r.date`, id: sql`r.id` }, descending: true }
   );
 

@@ -1,5 +1,6 @@
 import { selectPage } from '../database/paging.js';
 import { assignments, rowValues, sql, when } from '../database/sql.js';
+import { mentions } from './mentions.js';
 import { isLiveShare } from './recordAccess.js';
 import { PATIENT_OF_RECORD } from './records.js';
 
@@ -15,9 +16,6 @@ const SHARES = sql`
 export const findOwnShare = (db, ownerId, id) =>
   db.one(sql`${SHARES} where s.id = ${id} and r.owner_id = ${ownerId}`);
 
-const isOfPatientNamed = q => sql`exists (
-  select from members where id = r.member_id and strpos(lower(name), lower(trim(${q}))) > 0)`;
-
 /** All of a patient's shares, or a doctor's live ones. */
 export const listShares = (db, caller, { memberId, recordId, q, ...page }, now) => {
   const isTheirs =
@@ -29,7 +27,7 @@ export const listShares = (db, caller, { memberId, recordId, q, ...page }, now) 
     sql`${SHARES} where ${isTheirs}
       ${when(memberId, sql`and r.member_id = ${memberId}`)}
       ${when(recordId, sql`and r.id = ${recordId}`)}
-      ${when(q, sql`and ${isOfPatientNamed(q)}`)}`,
+      ${mentions(sql`coalesce((select name from members where id = r.member_id), '')`, q)}`,
     { ...page, by: { id: sql`s.id` }, descending: true }
   );
 };

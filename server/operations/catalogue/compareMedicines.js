@@ -3,22 +3,21 @@ import { cheaperPerUnit } from '../../../rules/packs.js';
 import { found } from '../../../rules/Problem.js';
 import { listEquivalentIds, listMedicines } from '../../queries/catalogueItems.js';
 import { MEDICINES } from '../../queries/catalogues.js';
-import { findCity } from '../../queries/cities.js';
+import { findOrigin } from '../findOrigin.js';
 import { liveCatalogue } from '../search/liveCatalogue.js';
 
 const MOST_ALTERNATIVES = 5;
 
 const pharmaciesAround = async (context, { cityId }, { lat, lon }) => {
-  const isFromCentre = lat === undefined || lon === undefined;
   const [catalogue, origin] = await Promise.all([
     liveCatalogue(context, MEDICINES),
-    isFromCentre ? findCity(context.database, cityId) : { lat, lon },
+    findOrigin(context.database, { lat, lon, cityId }),
   ]);
   const market = await catalogue.market(cityId);
   const pharmacies = market.sellers
     .map(seller => ({ ...seller, distanceKm: distanceKm(origin, seller) }))
     .sort((a, b) => a.distanceKm - b.distanceKm);
-  return { market, pharmacies, isFromCentre };
+  return { market, pharmacies, isFromCentre: origin?.kind !== 'position' };
 };
 
 /** The city's pharmacies, nearest first, and what each asks for these medicines. */

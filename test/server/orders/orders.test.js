@@ -205,3 +205,13 @@ test('a delivered monthly line brings one refill notice after 25 days, unless bo
   assert.equal(await refillsOf(early.patient), 0);
   assert.deepEqual(await repeatsOf(early.patient), [[again.id, false]]);
 });
+
+test('a pharmacy finds an order by its customer’s phone, typed with a leading 0', async () => {
+  const shop = await makeShop(world);
+  const { id } = await makeOrder(world, shop.patient, shop.pharmacy);
+  const { items } = await shop.chemist.get(`/orders?q=${shop.patient.phone.replace('+91', '0')}`);
+  assert.deepEqual(
+    items.map(order => order.id),
+    [id]
+  );
+});

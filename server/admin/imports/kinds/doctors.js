@@ -1,3 +1,4 @@
+import { isTeleFee } from '../../../../rules/fees.js';
 import { indiaDate } from '../../../../rules/time.js';
 import { listSpecialtyNames, lockStoredRows, upsertRows } from '../../../queries/imports.js';
 import { refuse } from '../../Refusal.js';
@@ -10,7 +11,7 @@ import { heldByAnotherRole, PERSON_COLUMNS, signOutInactive } from '../people.js
 
 const teleFee = cell => {
   const paise = rupees(cell);
-  return paise > 0 && paise < 100 ? refuse('is under ₹1, the least that can be paid') : paise;
+  return isTeleFee(paise) ? paise : refuse('is under ₹1, the least that can be paid');
 };
 
 const PROFILE_COLUMNS = [

@@ -1,4 +1,4 @@
-import { Suspense, use, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,24 +16,42 @@ import { Splash } from './widgets/Splash';
 import { Theme } from './widgets/Theme';
 import { ToastHost } from './widgets/Toast';
 
-const Started = ({ store }) => (
-  <Provider store={use(store)}>
-    <ToastHost>
-      <RootNavigator />
-    </ToastHost>
-  </Provider>
-);
+/**
+ * The app, once its store has been built. Suspense would hold the splash for 300 ms, and then draw
+ * in slices, between which a 401 can take the user away.
+ */
+const Started = ({ building }) => {
+  const [{ store, error }, setOutcome] = useState({});
+
+  useEffect(() => {
+    building.then(
+      built => setOutcome({ store: built }),
+      fault => setOutcome({ error: fault })
+    );
+  }, [building]);
+
+  if (error) throw error;
+  if (!store) return <Splash />;
+
+  return (
+    <Provider store={store}>
+      <ToastHost>
+        <RootNavigator />
+      </ToastHost>
+    </Provider>
+  );
+};
 
 /** The root component, around the services that an entry point hands in. */
 export const createApp = services => {
   checkServices(services);
   const report = error => services.crashReports.recordError(error);
   const i18n = createI18n({ language: languageFor(services.device.language()), onMissing: report });
-  const firstStore = buildStore(services, i18n);
+  const firstBuild = buildStore(services, i18n);
 
   return function Kushal({ windowMetrics = initialWindowMetrics }) {
-    const [store, setStore] = useState(firstStore);
-    const restart = () => setStore(store.catch(() => buildStore(services, i18n)));
+    const [building, setBuilding] = useState(firstBuild);
+    const restart = () => setBuilding(building.catch(() => buildStore(services, i18n)));
 
     return (
       <GestureHandlerRootView>
@@ -43,9 +61,7 @@ export const createApp = services => {
               <DatePickerContext value={services.views.DatePicker}>
                 <Theme>
                   <CrashBoundary onError={report} onRestart={restart}>
-                    <Suspense fallback={<Splash />}>
-                      <Started store={store} />
-                    </Suspense>
+                    <Started building={building} />
                   </CrashBoundary>
                 </Theme>
               </DatePickerContext>

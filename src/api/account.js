@@ -1,4 +1,5 @@
-import { api, sending } from './api';
+import { api } from './api';
+import { sending } from './endpointParts';
 
 export const accountApi = api.injectEndpoints({
   endpoints: build => ({

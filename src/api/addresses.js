@@ -1,4 +1,5 @@
-import { api, keptOffline, sending } from './api';
+import { api } from './api';
+import { itemsOf, keptOffline, sending } from './endpointParts';
 
 const changing = (method, path) => ({
   query: sending(method, path),
@@ -14,7 +15,7 @@ export const {
   endpoints: build => ({
     addresses: build.query({
       query: () => '/addresses',
-      transformResponse: ({ items }) => items,
+      transformResponse: itemsOf,
       providesTags: ['Addresses'],
       ...keptOffline,
     }),

@@ -35,24 +35,3 @@ export const api = createApi({
 
 /** Asks again for everything that is on a screen. */
 export const refreshEverything = api.internalActions.onOnline;
-
-/** Spread into a small query whose last answer a patient should still have after a cold start. */
-export const keptOffline = { keepUnusedDataFor: Infinity, extraOptions: { isKeptOffline: true } };
-
-/** The definition of an infinite query over a list. Its argument becomes the query string. */
-export const pagesOf = url => ({
-  query: ({ queryArg, pageParam }) => ({ url, params: { ...queryArg, after: pageParam } }),
-  infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ next }) => next },
-});
-
-/** A mutation's `query`. Fields that the path names, as in '/members/:id', fill it; the rest are sent. */
-export const sending =
-  (method, path) =>
-  (fields = {}) => {
-    const body = { ...fields };
-    const url = path.replace(/:(\w+)/g, (_, name) => {
-      delete body[name];
-      return encodeURIComponent(fields[name]);
-    });
-    return { method, url, body };
-  };

@@ -1,18 +1,12 @@
-import { api, keptOffline, pagesOf, sending } from './api';
-
-/** Puts the server's answer on the appointment's page at once. */
-const showChanged = async (fields, { dispatch, queryFulfilled }) => {
-  const { data: value } = await queryFulfilled.catch(() => ({}));
-  if (value)
-    dispatch(api.util.upsertQueryEntries([{ endpointName: 'appointment', arg: value.id, value }]));
-};
+import { api } from './api';
+import { handTo, itemsOf, keptOffline, onAnswer, pagesOf, sending } from './endpointParts';
 
 const reading = { providesTags: ['Appointments'], ...keptOffline };
 
 // A refusal refreshes these too: it means that the screen was out of date.
 const changing = path => ({
   query: sending('post', path),
-  onQueryStarted: showChanged,
+  onQueryStarted: onAnswer(appointment => handTo('appointment', [appointment])),
   invalidatesTags: ['Appointments', 'Slots', 'Schedule', 'Doctors', 'LabPrices', 'Wallet'],
 });
 
@@ -25,7 +19,7 @@ export const appointmentsApi = api.injectEndpoints({
     rescheduleAppointment: build.mutation(changing('/appointments/:id/reschedule')),
     reminders: build.query({
       query: limit => ({ url: '/reminders', params: { limit } }),
-      transformResponse: ({ items }) => items,
+      transformResponse: itemsOf,
     }),
   }),
 });

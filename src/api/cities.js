@@ -1,10 +1,11 @@
-import { api, keptOffline } from './api';
+import { api } from './api';
+import { itemsOf, keptOffline } from './endpointParts';
 
 export const { useCitiesQuery } = api.injectEndpoints({
   endpoints: build => ({
     cities: build.query({
       query: () => '/cities',
-      transformResponse: ({ items }) => items,
+      transformResponse: itemsOf,
       ...keptOffline,
     }),
   }),

@@ -1,4 +1,5 @@
-import { api, pagesOf, sending } from './api';
+import { api } from './api';
+import { pagesOf, sending } from './endpointParts';
 
 const changing = path => ({ query: sending('post', path), invalidatesTags: ['Tasks'] });
 

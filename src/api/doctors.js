@@ -1,4 +1,5 @@
-import { api, pagesOf } from './api';
+import { api } from './api';
+import { itemsOf, pagesOf } from './endpointParts';
 
 export const { useDoctorQuery, useDoctorsInfiniteQuery, useSpecialtiesQuery } = api.injectEndpoints(
   {
@@ -7,7 +8,7 @@ export const { useDoctorQuery, useDoctorsInfiniteQuery, useSpecialtiesQuery } = 
       doctor: build.query({ query: id => `/doctors/${id}`, providesTags: ['Doctors'] }),
       specialties: build.query({
         query: params => ({ url: '/specialties', params }),
-        transformResponse: ({ items }) => items,
+        transformResponse: itemsOf,
       }),
     }),
   }

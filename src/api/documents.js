@@ -1,10 +1,11 @@
-import { api, sending } from './api';
+import { api } from './api';
+import { itemsOf, sending } from './endpointParts';
 
 export const { useSentDocumentsQuery, useWithdrawDocumentMutation } = api.injectEndpoints({
   endpoints: build => ({
     sentDocuments: build.query({
       query: appointmentId => `/appointments/${appointmentId}/documents`,
-      transformResponse: ({ items }) => items,
+      transformResponse: itemsOf,
       providesTags: ['Records'],
     }),
     withdrawDocument: build.mutation({

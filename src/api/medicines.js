@@ -1,4 +1,5 @@
-import { api, pagesOf } from './api';
+import { api } from './api';
+import { pagesOf } from './endpointParts';
 
 /** The server knows the city. Each query names it too, which keeps one city's answers from another's. */
 export const { useCartPricesQuery, useMedicineQuery, useMedicinesInfiniteQuery } =

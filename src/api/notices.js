@@ -1,4 +1,5 @@
-import { api, keptOffline, pagesOf, sending } from './api';
+import { api } from './api';
+import { keptOffline, pagesOf, sending } from './endpointParts';
 
 export const { useNoticesInfiniteQuery, useReadNoticesMutation } = api.injectEndpoints({
   endpoints: build => ({

@@ -1,4 +1,5 @@
-import { api, keptOffline } from './api';
+import { api } from './api';
+import { keptOffline } from './endpointParts';
 
 export const { useOperatorQuery } = api.injectEndpoints({
   endpoints: build => ({ operator: build.query({ query: () => '/operator', ...keptOffline }) }),

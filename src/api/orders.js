@@ -1,17 +1,8 @@
-import { api, pagesOf, sending } from './api';
-
-/** Hands the orders in an answer to their own pages, which then draw without waiting. */
-const sharing =
-  ordersIn =>
-  async (arg, { dispatch, queryFulfilled }) => {
-    const { data } = await queryFulfilled.catch(() => ({}));
-    if (!data) return;
-    const entryFor = value => ({ endpointName: 'order', arg: value.id, value });
-    dispatch(api.util.upsertQueryEntries(ordersIn(data).map(entryFor)));
-  };
+import { api } from './api';
+import { handTo, itemsOf, onAnswer, pagesOf, sending } from './endpointParts';
 
 const changing = {
-  onQueryStarted: sharing(order => [order]),
+  onQueryStarted: onAnswer(order => handTo('order', [order])),
   invalidatesTags: ['Orders', 'Wallet', 'Notices'],
 };
 
@@ -25,13 +16,13 @@ export const {
   endpoints: build => ({
     orders: build.infiniteQuery({
       ...pagesOf('/orders'),
-      onQueryStarted: sharing(({ pages }) => pages.flatMap(page => page.items)),
+      onQueryStarted: onAnswer(({ pages }) => handTo('order', pages.flatMap(itemsOf))),
       providesTags: ['Orders'],
     }),
     order: build.query({ query: id => `/orders/${id}`, providesTags: ['Orders'] }),
     repeatOrders: build.query({
       query: () => '/orders/repeats',
-      transformResponse: ({ items }) => items,
+      transformResponse: itemsOf,
       providesTags: ['Orders'],
     }),
     placeOrder: build.mutation({ query: sending('post', '/orders'), ...changing }),

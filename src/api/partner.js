@@ -1,4 +1,5 @@
-import { api, pagesOf, sending } from './api';
+import { api } from './api';
+import { pagesOf, sending } from './endpointParts';
 
 /** The switch moves at once, and goes back if the server refuses. */
 const showSwitched = ({ offer }, { dispatch, queryFulfilled }) => {

@@ -1,4 +1,5 @@
-import { api, sending } from './api';
+import { api } from './api';
+import { itemsOf, sending } from './endpointParts';
 
 const changesSince = async (since, send) => {
   const { data, error } = await send({ url: '/records/changes', params: { since } });
@@ -37,7 +38,7 @@ export const recordsApi = api.injectEndpoints({
     record: build.query({ query: id => `/records/${id}`, keepUnusedDataFor: 0 }),
     recordReads: build.query({
       query: id => `/records/${id}/reads`,
-      transformResponse: ({ items }) => items,
+      transformResponse: itemsOf,
     }),
     // A link serves one download, so it is never answered from the cache.
     recordLink: build.mutation({
@@ -45,15 +46,10 @@ export const recordsApi = api.injectEndpoints({
     }),
     editRecord: build.mutation({ query: sending('patch', '/records/:id'), invalidatesTags }),
     deleteRecord: build.mutation({ query: sending('delete', '/records/:id'), invalidatesTags }),
-    deleteMember: build.mutation({
-      query: sending('delete', '/members/:id'),
-      invalidatesTags: [...invalidatesTags, 'Members', 'Metrics', 'Orders'],
-    }),
   }),
 });
 
 export const {
-  useDeleteMemberMutation,
   useDeleteRecordMutation,
   useEditRecordMutation,
   useRecordChangesQuery,

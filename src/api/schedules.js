@@ -1,16 +1,13 @@
-import { api, sending } from './api';
-
-/** Puts the server's answer on the schedule's page at once. */
-const showChanged = async ({ ownerId }, { dispatch, queryFulfilled }) => {
-  const { data } = await queryFulfilled.catch(() => ({}));
-  if (data) dispatch(api.util.updateQueryData('schedule', ownerId, () => data));
-};
+import { api } from './api';
+import { itemsOf, onAnswer, sending } from './endpointParts';
 
 const invalidatesTags = ['Schedule', 'Appointments', 'Doctors'];
 const changingSlot = (method, path) => ({ query: sending(method, path), invalidatesTags });
 const changingSchedule = (method, part) => ({
   query: sending(method, `/schedules/:ownerId/${part}`),
-  onQueryStarted: showChanged,
+  onQueryStarted: onAnswer((schedule, { ownerId }) =>
+    api.util.updateQueryData('schedule', ownerId, () => schedule)
+  ),
   invalidatesTags,
 });
 
@@ -31,7 +28,7 @@ export const {
     }),
     scheduleTimes: build.query({
       query: ({ ownerId, date }) => ({ url: `/schedules/${ownerId}/times`, params: { date } }),
-      transformResponse: ({ items }) => items,
+      transformResponse: itemsOf,
       providesTags: ['Schedule', 'Slots'],
     }),
     setHours: build.mutation(changingSchedule('put', 'hours')),

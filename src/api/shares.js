@@ -1,4 +1,5 @@
-import { api, pagesOf, sending } from './api';
+import { api } from './api';
+import { itemsOf, pagesOf, sending } from './endpointParts';
 
 const invalidatesTags = ['Shares', 'Records'];
 
@@ -16,7 +17,7 @@ export const {
     }),
     familyDoctors: build.query({
       query: () => '/me/doctors',
-      transformResponse: ({ items }) => items,
+      transformResponse: itemsOf,
     }),
     shareRecord: build.mutation({ query: sending('post', '/shares'), invalidatesTags }),
     revokeShare: build.mutation({ query: sending('delete', '/shares/:id'), invalidatesTags }),

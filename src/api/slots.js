@@ -1,10 +1,11 @@
 import { api } from './api';
+import { itemsOf } from './endpointParts';
 
 export const { useSlotDaysQuery, useSlotsQuery } = api.injectEndpoints({
   endpoints: build => ({
     slots: build.query({
       query: params => ({ url: '/slots', params }),
-      transformResponse: ({ items }) => items,
+      transformResponse: itemsOf,
       providesTags: ['Slots'],
     }),
     slotDays: build.query({

@@ -1,12 +1,12 @@
-import { api, pagesOf, sending } from './api';
+import { api } from './api';
+import { itemsOf, onAnswer, pagesOf, sending } from './endpointParts';
 
 const withId = row => ({ ...row, id: row.medicineId });
 
 /** Changes the row where it stands, so that a long list neither reloads nor moves under the clerk's finger. */
-const showChanged = async (fields, { dispatch, getState, queryFulfilled }) => {
-  const { data: changed } = await queryFulfilled.catch(() => ({}));
+const showChanged = changed => (dispatch, getState) => {
   const replaceRow = ({ pages }) => {
-    const row = pages.flatMap(({ items }) => items).find(({ id }) => id === changed?.medicineId);
+    const row = pages.flatMap(itemsOf).find(({ id }) => id === changed.medicineId);
     if (row) Object.assign(row, changed);
   };
   for (const filter of api.util.selectCachedArgsForQuery(getState(), 'stock')) {
@@ -23,7 +23,7 @@ export const { useChangeStockMutation, useStockInfiniteQuery } = api.injectEndpo
     }),
     changeStock: build.mutation({
       query: sending('patch', '/stock/:medicineId'),
-      onQueryStarted: showChanged,
+      onQueryStarted: onAnswer(showChanged),
     }),
   }),
 });

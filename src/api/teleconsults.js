@@ -1,20 +1,11 @@
-import { api, sending } from './api';
-
-const show = (endpointName, arg, value) =>
-  api.util.upsertQueryEntries([{ endpointName, arg, value }]);
-
-const showing =
-  entryFor =>
-  async (fields, { dispatch, queryFulfilled }) => {
-    const { data } = await queryFulfilled.catch(() => ({}));
-    if (data) dispatch(entryFor(data));
-  };
+import { api } from './api';
+import { handTo, onAnswer, sending } from './endpointParts';
 
 const HELD = ['Holds', 'Slots', 'Doctors', 'Wallet', 'Appointments'];
 
 const changingHold = query => ({
   query,
-  onQueryStarted: showing(hold => show('hold', hold.id, hold)),
+  onQueryStarted: onAnswer(hold => handTo('hold', [hold])),
   invalidatesTags: HELD,
 });
 
@@ -39,7 +30,7 @@ export const {
     // Payment happens outside the app, so reading a hold is how the app learns that it has ended.
     hold: build.query({
       query: id => `/holds/${id}`,
-      onQueryStarted: showing(({ status }) =>
+      onQueryStarted: onAnswer(({ status }) =>
         api.util.invalidateTags(status === 'held' ? [] : HELD)
       ),
     }),
@@ -57,7 +48,9 @@ export const {
     availability: build.query({ query: () => '/me/availability', providesTags: ['Appointments'] }),
     setAvailability: build.mutation({
       query: sending('put', '/me/availability'),
-      onQueryStarted: showing(availability => show('availability', undefined, availability)),
+      onQueryStarted: onAnswer(availability =>
+        api.util.updateQueryData('availability', undefined, () => availability)
+      ),
     }),
   }),
 });

@@ -1,4 +1,5 @@
-import { api, pagesOf } from './api';
+import { api } from './api';
+import { pagesOf } from './endpointParts';
 
 export const { useWalletInfiniteQuery } = api.injectEndpoints({
   endpoints: build => ({

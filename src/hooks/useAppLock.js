@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { lockPassed } from '../reducers/appLock';
-import { selectIsLockOn } from '../selectors/records';
+import { selectIsLockOn, selectIsLockPassed } from '../selectors/appLock';
+import { selectAppState } from '../selectors/device';
 import { useServices } from '../services/ServicesContext';
 
 /** Gives `confirm()`: whether the phone's biometrics know the person who holds it. */
@@ -18,8 +19,8 @@ export const useAppLock = isWanted => {
   const dispatch = useDispatch();
   const confirm = useBiometricCheck();
   const isOn = useSelector(selectIsLockOn);
-  const isPassed = useSelector(({ appLock }) => appLock.isPassed);
-  const appState = useSelector(({ device }) => device.appState);
+  const isPassed = useSelector(selectIsLockPassed);
+  const appState = useSelector(selectAppState);
   const isAsking = useRef(false);
 
   const unlock = async () => {

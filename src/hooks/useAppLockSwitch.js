@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { lockSwitched } from '../reducers/appLock';
-import { selectIsLockOn } from '../selectors/records';
+import { selectIsLockOn } from '../selectors/appLock';
+import { selectAppState } from '../selectors/device';
 import { useServices } from '../services/ServicesContext';
 import { useBiometricCheck } from './useAppLock';
 import { useUser } from './useUser';
@@ -16,7 +17,7 @@ export const useAppLockSwitch = () => {
   const confirm = useBiometricCheck();
   const value = useSelector(selectIsLockOn);
   const user = useUser();
-  const appState = useSelector(({ device }) => device.appState);
+  const appState = useSelector(selectAppState);
   const [isAvailable, setIsAvailable] = useState(true);
 
   // Asked again on coming back, perhaps from enrolling a finger.

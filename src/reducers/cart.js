@@ -73,5 +73,3 @@ export const cart = createSlice({
 });
 
 export const { choiceMade, lineSet, linesOrdered, orderRepeated } = cart.actions;
-
-export const selectCart = cart.selectSlice;

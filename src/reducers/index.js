@@ -23,7 +23,7 @@ export const STORED_SLICES = [
   { ...appLock, only: ['userIds'] },
   preferences,
   reminders,
-  // These two hold work that the server does not have yet, so each decides what a 401 leaves.
+  // These two hold work that the server does not have yet, which a 401 must not wipe.
   uploads,
   unsentMetrics,
   ...[cart, metrics, records, savedAnswers].map(wipedWithSession),

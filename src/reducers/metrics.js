@@ -1,7 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
+import { membersApi } from '../api/members';
 import { metricsApi } from '../api/metrics';
-import { recordsApi } from '../api/records';
 import { metricSent } from './unsentMetrics';
 
 const without = (state, field, value) =>
@@ -29,5 +29,5 @@ export const metrics = createSlice({
         if (!isSame) state.items = payload;
       })
       .addMatcher(metricsApi.endpoints.deleteMetric.matchFulfilled, dropBy('id'))
-      .addMatcher(recordsApi.endpoints.deleteMember.matchFulfilled, dropBy('memberId')),
+      .addMatcher(membersApi.endpoints.deleteMember.matchFulfilled, dropBy('memberId')),
 });

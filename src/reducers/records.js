@@ -1,9 +1,11 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
+import { membersApi } from '../api/members';
 import { recordsApi } from '../api/records';
 import { uploadSent } from './uploads';
 
-const { deleteMember, deleteRecord, editRecord, recordChanges } = recordsApi.endpoints;
+const { deleteMember } = membersApi.endpoints;
+const { deleteRecord, editRecord, recordChanges } = recordsApi.endpoints;
 
 const latestFirst = (a, b) => (a.date + a.id < b.date + b.id ? 1 : -1);
 

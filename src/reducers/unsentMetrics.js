@@ -1,16 +1,18 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const dropBy = field => (state, action) => {
-  state.items = state.items.filter(entry => entry[field] !== action.payload[field]);
+import { wipeOnSignOut } from './wipeOnSignOut';
+
+const drop = (state, { payload }) => {
+  state.items = state.items.filter(({ id }) => id !== payload.id);
 };
 
 /**
  * Saved results that the server does not have yet: metrics with an `ownerId` and, if it refused one,
- * a `problem`. The id is also the request's idempotency key. A 401 leaves them for their owner's return.
+ * a `problem`. The id is also the request's idempotency key.
  */
 export const unsentMetrics = createSlice({
   name: 'unsentMetrics',
-  initialState: { items: [] },
+  initialState: { items: [], userId: null },
   reducers: {
     metricQueued: (state, { payload }) => {
       state.items.push({ ...payload, isUnsent: true });
@@ -18,11 +20,10 @@ export const unsentMetrics = createSlice({
     metricRefused: (state, { payload: { id, problem } }) => {
       state.items = state.items.map(entry => (entry.id === id ? { ...entry, problem } : entry));
     },
-    metricSent: dropBy('id'),
-    metricDropped: dropBy('id'),
-    ownerSignedOut: dropBy('ownerId'),
+    metricSent: drop,
+    metricDropped: drop,
   },
+  extraReducers: wipeOnSignOut,
 });
 
-export const { metricDropped, metricQueued, metricRefused, metricSent, ownerSignedOut } =
-  unsentMetrics.actions;
+export const { metricDropped, metricQueued, metricRefused, metricSent } = unsentMetrics.actions;

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { sessionEnded, signedIn } from '../api/events';
+import { wipeOnSignOut } from './wipeOnSignOut';
 
 const change = (state, id, changes) => {
   Object.assign(state.items.find(upload => upload.id === id) ?? {}, changes);
@@ -12,7 +12,7 @@ const drop = (state, { payload }) => {
 
 /**
  * Files on their way to the server, as `{ id, ownerId, path, mime, sizeBytes, fields, progress,
- * problem }`. The id is also the request's idempotency key. A 401 leaves them for their owner's return.
+ * problem }`. The id is also the request's idempotency key.
  */
 export const uploads = createSlice({
   name: 'uploads',
@@ -28,14 +28,7 @@ export const uploads = createSlice({
     uploadSent: drop,
     uploadRemoved: drop,
   },
-  extraReducers: builder =>
-    builder
-      .addCase(signedIn, (state, { payload }) => {
-        state.userId = payload.user.id;
-      })
-      .addCase(sessionEnded, (state, { payload: { expired } }) => {
-        if (!expired) state.items = state.items.filter(({ ownerId }) => ownerId !== state.userId);
-      }),
+  extraReducers: wipeOnSignOut,
 });
 
 export const {

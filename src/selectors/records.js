@@ -19,5 +19,3 @@ export const selectUploads = createSelector(
 );
 
 export const selectWaitingUploadCount = state => selectUploads(state).length;
-
-export const selectIsLockOn = state => state.appLock.userIds.includes(selectUser(state)?.id);

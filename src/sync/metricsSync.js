@@ -1,18 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { SECOND } from '../../rules/time';
-import { sessionEnded } from '../api/events';
 import { metricsApi } from '../api/metrics';
-import {
-  metricDropped,
-  metricQueued,
-  metricRefused,
-  metricSent,
-  ownerSignedOut,
-} from '../reducers/unsentMetrics';
+import { metricDropped, metricQueued, metricRefused, metricSent } from '../reducers/unsentMetrics';
 import { selectIsOnline } from '../selectors/device';
 import { selectUnsentMetrics } from '../selectors/metrics';
-import { selectIsPatient, selectUser } from '../selectors/session';
+import { selectIsPatient } from '../selectors/session';
 import { isTimeToSync } from './moments';
 
 const RETRY_WAIT = 30 * SECOND;
@@ -51,11 +44,5 @@ export const syncMetrics = listen => {
     effect: (action, { dispatch, getState }) =>
       selectIsPatient(getState()) &&
       dispatch(metrics.initiate(undefined, { subscribe: false, forceRefetch: true })),
-  });
-
-  listen({
-    predicate: action => sessionEnded.match(action) && !action.payload.expired,
-    effect: (action, { dispatch, getOriginalState }) =>
-      dispatch(ownerSignedOut({ ownerId: selectUser(getOriginalState())?.id })),
   });
 };

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { isCounterOnly, MAX_ORDER_LINES } from '../../../rules/medicines';
-import { lineSet, selectCart } from '../../reducers/cart';
+import { lineSet } from '../../reducers/cart';
+import { selectCart } from '../../selectors/cart';
 import { Card } from '../../widgets/Card';
 import { IconButton } from '../../widgets/IconButton';
 import { Row } from '../../widgets/Row';

@@ -3,7 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { addressText } from '../../../rules/addresses';
 import { useAddressesQuery } from '../../api/addresses';
-import { choiceMade, selectCart } from '../../reducers/cart';
+import { choiceMade } from '../../reducers/cart';
+import { selectCart } from '../../selectors/cart';
 import { selectCityId } from '../../selectors/session';
 
 /**

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { MAX_ORDER_LINES } from '../../../rules/medicines';
-import { lineSet, selectCart } from '../../reducers/cart';
+import { lineSet } from '../../reducers/cart';
+import { selectCart } from '../../selectors/cart';
 import { useToast } from '../../widgets/Toast';
 
 /** A medicine's line in the cart, if it has one, and `change(fields)`, which gives whether there was room. */

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { quotesFor } from '../../../rules/cart';
 import { useCartPricesQuery } from '../../api/medicines';
-import { selectCart } from '../../reducers/cart';
+import { selectCart } from '../../selectors/cart';
 import { selectPosition } from '../../selectors/device';
 import { selectCityId } from '../../selectors/session';
 

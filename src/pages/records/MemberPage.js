@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAddMemberMutation, useEditMemberMutation, useMembersQuery } from '../../api/members';
-import { useDeleteMemberMutation } from '../../api/records';
+import {
+  useAddMemberMutation,
+  useDeleteMemberMutation,
+  useEditMemberMutation,
+  useMembersQuery,
+} from '../../api/members';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { readMobile } from '../../../rules/typed';
 import { useFormat } from '../../localization/useFormat';
+import { selectHasExpired } from '../../selectors/session';
 import { Button } from '../../widgets/Button';
 import { Field } from '../../widgets/Field';
 import { Stack } from '../../widgets/Layout';
@@ -15,7 +16,7 @@ import { useCodeRequest } from './useCodeRequest';
 export const PhoneForm = ({ onSent }) => {
   const { t } = useTranslation('signIn');
   const format = useFormat();
-  const hasExpired = useSelector(({ session }) => session.expired);
+  const hasExpired = useSelector(selectHasExpired);
   const { request, problem } = useCodeRequest();
   const form = useForm({ typed: '' }, ({ typed }) => ({
     typed: !readMobile(typed) && format.problem({ code: 'bad_phone' }),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLabOffersQuery } from '../../../api/labOffers';
+import { useLabOffersQuery } from '../../../api/labTests';
 import { useCityChoice } from '../../../hooks/useCityChoice';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormat } from '../../../localization/useFormat';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLabOffersQuery } from '../../../api/labOffers';
+import { useLabOffersQuery } from '../../../api/labTests';
 import { usePatientChoice } from '../../../hooks/usePatientChoice';
 import { useFormat } from '../../../localization/useFormat';
 import { SCREENS } from '../../../screenNames';

@@ -14,6 +14,8 @@ const REMINDER_LEADS = [24 * HOUR, HOUR];
 
 export const isOpen = ({ status }) => status === 'booked' || status === 'confirmed';
 
+export const fellThrough = ({ status }) => status === 'cancelled' || status === 'no_show';
+
 export const hasStarted = ({ start }, now) => msUntil(start, now) <= 0;
 
 export const isUpcoming = (appointment, now) =>

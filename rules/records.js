@@ -1,3 +1,5 @@
+import { fellThrough } from './appointments.js';
+
 export const RECORD_TYPES = ['prescription', 'report', 'scan', 'bill', 'other'];
 export const MAX_TITLE_LENGTH = 120;
 export const MEGABYTE = 1024 * 1024;
@@ -17,8 +19,7 @@ export const storedCopy = ({ mime, hasPreview }, copy) => {
 
 export const typesSentBy = role => (role === 'concierge' ? ['bill'] : RECORD_TYPES);
 
-export const takesDocuments = ({ status, memberId }) =>
-  Boolean(memberId) && !['cancelled', 'no_show'].includes(status);
+export const takesDocuments = visit => Boolean(visit.memberId) && !fellThrough(visit);
 
 /** A phone's copy of a record can hold shares that have lapsed since. */
 export const liveSharesOf = ({ shares }, now) =>

@@ -10,7 +10,7 @@ export const MINUTES_A_DAY = 24 * 60;
 /** How far ahead weekly hours become slots. */
 export const DAYS_AHEAD = 30;
 /** How far ahead staff can put leave or a one-off slot. */
-export const PLANNING_DAYS = 366;
+const PLANNING_DAYS = 366;
 export const SLOT_MINUTES = { min: 5, max: 240 };
 export const MAX_SEATS = 50;
 export const MAX_SESSIONS = 70;

@@ -4,7 +4,7 @@ export const TELE_MODES = ['video', 'audio'];
 export const EMERGENCY_NUMBER = '112';
 
 /** How long a slot is kept for a patient who has yet to pay. */
-export const HOLD_LIFETIME = 10 * MINUTE;
+const HOLD_LIFETIME = 10 * MINUTE;
 
 export const ROOM = { opensBefore: 10 * MINUTE, closesAfter: 60 * MINUTE };
 

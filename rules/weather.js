@@ -1,11 +1,9 @@
-import { distanceKm } from './distance.js';
+import { distanceKm, isInCity } from './distance.js';
 import { DAY } from './time.js';
 
 export const READING_LIFETIME = DAY;
 export const FORECAST_DAYS = 5;
 export const MAX_AQI = 500;
-
-const CITY_REACH_KM = 60;
 
 /** The Central Pollution Control Board's bands. */
 export const AQI_BANDS = [
@@ -22,5 +20,5 @@ export const aqiBand = aqi => AQI_BANDS.findLast(({ from }) => aqi >= from).name
 /** The nearest of these cities, unless the place is too far away to be part of any. */
 export const cityAround = (place, cities) =>
   cities
-    .filter(city => distanceKm(place, city) <= CITY_REACH_KM)
+    .filter(city => isInCity(place, city))
     .sort((a, b) => distanceKm(place, a) - distanceKm(place, b))[0];

@@ -13,8 +13,8 @@ import {
   msUntil,
   onIndiaClock,
 } from '../../rules/time';
+import { dotted } from '../utilities/dotted';
 import { nameParts } from '../utilities/nameParts';
-import { formatRupees } from './formatRupees';
 
 const LOCALES = { en: enUS, hi };
 const YEARLESS_SPAN = 180 * DAY;
@@ -27,10 +27,11 @@ export const formattersFor = (i18n, language = i18n.language) => {
   const options = { in: utc, locale: LOCALES[language] };
   const as = pattern => when => format(onIndiaClock(when), pattern, options);
 
-  const dayMonth = t('patterns.dayMonth');
+  const dayMonthPattern = t('patterns.dayMonth');
+  const dayMonth = as(dayMonthPattern);
   const time = as(t('patterns.time'));
-  const day = as(`EEE ${dayMonth}`);
-  const date = as(`${dayMonth} yyyy`);
+  const day = as(`EEE ${dayMonthPattern}`);
+  const date = as(`${dayMonthPattern} yyyy`);
   const relativeDay = (when, now) => {
     const isThatDay = name => addDays(indiaDate(now), NEARBY_DAYS[name]) === indiaDate(when);
     const name = Object.keys(NEARBY_DAYS).find(isThatDay);
@@ -38,9 +39,11 @@ export const formattersFor = (i18n, language = i18n.language) => {
     return msUntil(when, now) < -YEARLESS_SPAN ? date(when) : day(when);
   };
   const memberName = ({ name }) => name ?? t('relations.self');
+  const nameAndAge = (member, now) =>
+    member.dob ? `${memberName(member)}, ${ageAt(member.dob, now)}` : memberName(member);
+  const sexOf = ({ sex }) => sex && t(`sexes.${sex}`);
 
   return {
-    rupees: formatRupees,
     /** 10:30 am */
     time,
     /** 10:30 am, from minutes since midnight */
@@ -52,13 +55,17 @@ export const formattersFor = (i18n, language = i18n.language) => {
     month: as('MMM'),
     monthName: as('MMMM'),
     monthInitial: as('MMMMM'),
-    dayMonth: as(dayMonth),
+    dayMonth,
     date,
     monthYear: as('MMMM yyyy'),
     /** Tomorrow, Fri 8 Jan or, when long past, 8 Jan 2026 */
     relativeDay,
     /** Tomorrow, 10:30 am */
     moment: (when, now) => `${relativeDay(when, now)}, ${time(when)}`,
+    /** Fri 8 Jan, 10:30 am */
+    dayAndTime: when => `${day(when)}, ${time(when)}`,
+    /** 10:30 am today, and 8 Jan on any other day */
+    timeOrDay: (when, now) => (indiaDate(when) === indiaDate(now) ? time(when) : dayMonth(when)),
     /** 4:05 */
     duration: seconds => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
     km: km => t('km', { km: km.toFixed(1) }),
@@ -68,8 +75,20 @@ export const formattersFor = (i18n, language = i18n.language) => {
     firstName: member =>
       nameParts(memberName(member)).find(word => /^[^.]{3,}$/.test(word)) ?? memberName(member),
     /** Raghav Nadkar, 71 */
-    nameAndAge: (member, now) =>
-      member.dob ? `${memberName(member)}, ${ageAt(member.dob, now)}` : memberName(member),
+    nameAndAge,
+    /** Raghav Nadkar, 71 · Male */
+    nameAgeAndSex: (member, now) => dotted(nameAndAge(member, now), sexOf(member)),
+    /** 71 years · Male */
+    ageAndSex: (member, now) =>
+      dotted(member.dob && t('years', { count: ageAt(member.dob, now) }), sexOf(member)),
+    /** An uncommon one stays as the operator wrote it. */
+    specialty: name =>
+      t(`specialties.${name}`, {
+        ns: 'booking',
+        defaultValue: name,
+        nsSeparator: false,
+        skipInterpolation: true,
+      }),
     problem: problem => describeProblem(problem, language) ?? problem.message,
   };
 };

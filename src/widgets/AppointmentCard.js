@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { isUpcoming } from '../../rules/appointments';
 import { useFormat } from '../localization/useFormat';
-import { useSpecialtyName } from '../localization/useSpecialtyName';
 import { dotted } from '../utilities/dotted';
 import { AppointmentStatus } from './AppointmentStatus';
 import { Card } from './Card';
@@ -14,7 +13,6 @@ import { Meta, Text } from './Text';
 export const AppointmentCard = ({ appointment, now, title, meta, onPress, children }) => {
   const { t } = useTranslation('appointments');
   const format = useFormat();
-  const specialtyName = useSpecialtyName();
   const { start, mode, status, doctor, labTest, partner, member } = appointment;
 
   return (
@@ -33,7 +31,7 @@ export const AppointmentCard = ({ appointment, now, title, meta, onPress, childr
         <Text>{(doctor ?? labTest).name}</Text>
         <Meta>
           {dotted(
-            doctor ? specialtyName(doctor.specialty) : partner.name,
+            doctor ? format.specialty(doctor.specialty) : partner.name,
             member && t('forMember', { name: format.firstName(member) })
           )}
         </Meta>

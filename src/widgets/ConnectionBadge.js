@@ -1,7 +1,6 @@
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { indiaDate } from '../../rules/time';
 import { useFormat } from '../localization/useFormat';
 import { ConnectionContext } from './frameContexts';
 import { Icon } from './Icon';
@@ -25,8 +24,7 @@ export const ConnectionBadge = () => {
 
   if (unsentCount > 0) return <Badge icon="unsent">{t('waiting', { count: unsentCount })}</Badge>;
   if (syncedAt) {
-    const isToday = indiaDate(syncedAt) === indiaDate(Date.now() + clockOffset);
-    const time = isToday ? format.time(syncedAt) : format.dayMonth(syncedAt);
+    const time = format.timeOrDay(syncedAt, Date.now() + clockOffset);
     return <Badge icon="unsynced">{t('syncedAt', { time })}</Badge>;
   }
   if (!isOnline || isServerFailing) return <Badge icon="unsynced">{t('notSynced')}</Badge>;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../globalStyles';
+import { formatRupees } from '../localization/formatRupees';
 import { useFormat } from '../localization/useFormat';
-import { useSpecialtyName } from '../localization/useSpecialtyName';
 import { dotted } from '../utilities/dotted';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -17,26 +17,24 @@ import { Meta, Text } from './Text';
 
 const Perk = ({ doctor: { availableNow, cashbackPaise, partner }, isRemote }) => {
   const { t } = useTranslation('booking');
-  const format = useFormat();
 
   if (isRemote)
     return (
       availableNow && <StatusTag tone="success" icon="instant" label={t('doctor.availableNow')} />
     );
   if (!partner.offer) return <StatusTag tone="warn" label={t('common:price.offerUnavailable')} />;
-  const label = t('cashback', { amount: format.rupees(cashbackPaise) });
+  const label = t('cashback', { amount: formatRupees(cashbackPaise) });
   return cashbackPaise > 0 && <StatusTag tone="success" label={label} />;
 };
 
 /** A doctor in a list, with the fee and the next free slot for a `mode`: in_person or tele. */
-export const DoctorCard = ({ doctor, mode, now, actionLabel, onPress }) => {
+export const DoctorCard = ({ doctor, mode, now, onPress }) => {
   const { t } = useTranslation('booking', { keyPrefix: 'doctor' });
   const format = useFormat();
-  const specialtyName = useSpecialtyName();
   const { name, specialty, qualifications, partner, distanceKm, nextSlot } = doctor;
   const { isOnline } = use(ConnectionContext);
   const isRemote = (mode === 'tele' && doctor.teleEnabled) || !partner;
-  const label = actionLabel ?? t(nextSlot ? 'book' : 'view');
+  const label = t(nextSlot ? 'book' : 'view');
 
   return (
     <Card isList>
@@ -44,13 +42,13 @@ export const DoctorCard = ({ doctor, mode, now, actionLabel, onPress }) => {
         <InitialsLeaf name={name} />
         <Stack grow>
           <Text variant="h3">{name}</Text>
-          <Meta color="ink">{dotted(specialtyName(specialty), qualifications)}</Meta>
+          <Meta color="ink">{dotted(format.specialty(specialty), qualifications)}</Meta>
           {!isRemote && (
             <Meta>{dotted(partner.name, distanceKm != null && format.km(distanceKm))}</Meta>
           )}
           <Inline wrap style={styles.fee}>
             <Text variant="h3">
-              {format.rupees(isRemote ? doctor.teleFeePaise : doctor.feePaise)}
+              {formatRupees(isRemote ? doctor.teleFeePaise : doctor.feePaise)}
             </Text>
             <Perk doctor={doctor} isRemote={isRemote} />
           </Inline>

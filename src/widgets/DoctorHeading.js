@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { indiaDate } from '../../rules/time';
-import { useSpecialtyName } from '../localization/useSpecialtyName';
+import { useFormat } from '../localization/useFormat';
 import { dotted } from '../utilities/dotted';
 import { Inline, Stack } from './Layout';
 import { InitialsLeaf } from './Leaf';
@@ -10,7 +10,7 @@ import { Meta, Text } from './Text';
 /** Who a doctor is: name, training, years in practice and registration. */
 export const DoctorHeading = ({ doctor, now }) => {
   const { t } = useTranslation('booking', { keyPrefix: 'doctor' });
-  const specialtyName = useSpecialtyName();
+  const format = useFormat();
   const { name, specialty, qualifications, practisingSince, registrationNo } = doctor;
   const years = practisingSince && indiaDate(now).slice(0, 4) - practisingSince;
 
@@ -23,7 +23,7 @@ export const DoctorHeading = ({ doctor, now }) => {
         </Text>
         <Meta color="ink">
           {dotted(
-            specialtyName(specialty),
+            format.specialty(specialty),
             qualifications,
             years > 0 && t('years', { count: years })
           )}

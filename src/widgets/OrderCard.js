@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { orderCode } from '../../rules/orders';
+import { formatRupees } from '../localization/formatRupees';
 import { useFormat } from '../localization/useFormat';
 import { dotted } from '../utilities/dotted';
 import { cardStyles, Strip } from './Card';
@@ -33,7 +34,7 @@ export const OrderCard = ({ order, now, onPress }) => {
             {dotted(member && format.firstName(member), format.relativeDay(createdAt, now))}
           </Meta>
         </Stack>
-        <Text variant="h3">{format.rupees(totalPaise)}</Text>
+        <Text variant="h3">{formatRupees(totalPaise)}</Text>
       </Inline>
     </Tap>
   );

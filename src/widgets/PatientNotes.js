@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { ageAt } from '../../rules/time';
 import { useFormat } from '../localization/useFormat';
 import { dotted } from '../utilities/dotted';
 import { Button } from './Button';
@@ -38,7 +37,7 @@ export const PatientNotes = ({ appointment, now, shares, onOpen }) => {
   const { t } = useTranslation('doctorConsole');
   const format = useFormat();
   const { member, contact, start, mode, reason } = appointment;
-  const { dob, sex, allergies } = member ?? {};
+  const allergies = member?.allergies;
   const phone = member?.phone ?? contact?.phone;
 
   const facts = [
@@ -48,7 +47,7 @@ export const PatientNotes = ({ appointment, now, shares, onOpen }) => {
     },
     {
       label: t('patient'),
-      value: dotted(dob && t('years', { count: ageAt(dob, now) }), sex && t(`common:sexes.${sex}`)),
+      value: member && format.ageAndSex(member, now),
     },
     { label: t('notes.reason'), value: reason },
     member && {

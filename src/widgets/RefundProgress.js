@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatRupees } from '../localization/formatRupees';
 import { useFormat } from '../localization/useFormat';
 import { Card } from './Card';
 import { Inline, Stack } from './Layout';
@@ -29,7 +30,7 @@ export const RefundProgress = ({ refunds }) => {
         <Stack key={id} gap="tiny" padding="medium">
           <Inline justify="space-between" wrap>
             <RefundStatus status={status} />
-            <Text variant="h3">{format.rupees(amountPaise)}</Text>
+            <Text variant="h3">{formatRupees(amountPaise)}</Text>
           </Inline>
           <Meta>
             {t(`notes.${destination === 'wallet' ? destination : status}`, {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasStarted } from '../../rules/appointments';
+import { formatRupees } from '../localization/formatRupees';
 import { useFormat } from '../localization/useFormat';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Callout } from './Note';
@@ -32,7 +33,7 @@ export const VisitMoveSheet = ({ move, appointment, now, ...rest }) => {
           <Callout
             tone="success"
             icon="cashback"
-            text={t('credits', { amount: format.rupees(cashbackPaise) })}
+            text={t('credits', { amount: formatRupees(cashbackPaise) })}
           />
         )}
         {!hasStarted(appointment, now) && (
@@ -46,7 +47,7 @@ export const VisitMoveSheet = ({ move, appointment, now, ...rest }) => {
     );
   }
 
-  const refund = kind === 'tele' ? t('refunds', { amount: format.rupees(pricePaise) }) : '';
+  const refund = kind === 'tele' ? t('refunds', { amount: formatRupees(pricePaise) }) : '';
   return (
     <ReasonSheet
       {...sheet}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasStarted, isOpen } from '../../../rules/appointments';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
-import { useSpecialtyName } from '../../localization/useSpecialtyName';
 import { addressOf } from '../../utilities/addressOf';
 import { dotted } from '../../utilities/dotted';
 import { Facts } from '../../widgets/Facts';
@@ -18,13 +18,12 @@ const Named = ({ name, detail, bold }) => (
 export const AppointmentFacts = ({ appointment, now }) => {
   const { t } = useTranslation('appointments', { keyPrefix: 'facts' });
   const format = useFormat();
-  const specialtyName = useSpecialtyName();
   const { kind, status, doctor, labTest, partner, member, reason, reminders } = appointment;
   const { listedPaise, pricePaise, cashbackPaise } = appointment;
   const isCall = kind === 'tele';
   const isCompleted = status === 'completed';
 
-  const money = (key, paise) => paise > 0 && t(key, { amount: format.rupees(paise) });
+  const money = (key, paise) => paise > 0 && t(key, { amount: formatRupees(paise) });
   const gain = { bold: true, color: 'success' };
   const deskTerms = [
     { label: t('fee'), value: money('atDesk', pricePaise) },
@@ -48,7 +47,7 @@ export const AppointmentFacts = ({ appointment, now }) => {
               bold
               name={doctor.name}
               detail={dotted(
-                specialtyName(doctor.specialty),
+                format.specialty(doctor.specialty),
                 isCall && t('registration', { number: doctor.registrationNo })
               )}
             />

@@ -6,6 +6,7 @@ import { canChange, lastChangeAt, refusalOfMove } from '../../../rules/appointme
 import { useMoveAppointmentMutation } from '../../api/appointments';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmit } from '../../hooks/useSubmit';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { Button } from '../../widgets/Button';
@@ -15,14 +16,13 @@ import { Meta } from '../../widgets/Text';
 
 const CancelSheet = ({ appointment: { id, kind, pricePaise }, onClose }) => {
   const { t } = useTranslation('appointments', { keyPrefix: 'change' });
-  const format = useFormat();
   const { submit, problem } = useSubmit(useMoveAppointmentMutation());
 
   return (
     <ConfirmSheet
       isDestructive
       title={t('ask')}
-      text={t('outcome', { context: kind, amount: format.rupees(pricePaise) })}
+      text={t('outcome', { context: kind, amount: formatRupees(pricePaise) })}
       confirmLabel={t('confirm')}
       cancelLabel={t('keep')}
       problem={problem}

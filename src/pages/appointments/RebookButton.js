@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { fellThrough } from '../../../rules/appointments';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { SCREENS } from '../../screenNames';
 import { Button } from '../../widgets/Button';
 
 /** The same doctor or test again, for the same member. */
-export const RebookButton = ({ appointment: { status, doctorId, labTestId, memberId, mode } }) => {
+export const RebookButton = ({ appointment }) => {
   const { t } = useTranslation('appointments');
   const { navigate } = useNavigation();
   const isOnline = useIsOnline();
-  const fellThrough = status === 'cancelled' || status === 'no_show';
+  const { doctorId, labTestId, memberId, mode } = appointment;
 
   return (
     <Button
-      kind={fellThrough ? 'filled' : 'outlined'}
-      label={t(fellThrough ? 'rebook' : 'bookAgain')}
+      kind={fellThrough(appointment) ? 'filled' : 'outlined'}
+      label={t(fellThrough(appointment) ? 'rebook' : 'bookAgain')}
       disabled={!isOnline}
       onPress={() =>
         doctorId

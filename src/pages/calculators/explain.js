@@ -4,7 +4,7 @@ import { FIVE_FEET_CM, roundTo } from '../../../rules/calculators';
 const BAND_TONES = { normal: 'success', fit: 'success', average: 'info' };
 
 /** A scale's second band, which is the one to be in, with the last value that it holds. */
-export const bestBand = ({ bands, edges }) => ({
+const bestBand = ({ bands, edges }) => ({
   name: bands[1],
   from: edges[1],
   to: roundTo(edges[2] - 0.1, 1),

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { isTaskOverdue, taskDueAt } from '../../../rules/concierge';
-import { indiaDate } from '../../../rules/time';
 import { useFormat } from '../../localization/useFormat';
 import { Icon } from '../../widgets/Icon';
 import { Stack } from '../../widgets/Layout';
@@ -17,7 +16,6 @@ export const TaskRow = ({ task, visit, now, disabled, onChange }) => {
   const isDone = task.status === 'done';
   const urgency = isTaskOverdue(task, visit, now) ? 'overdue' : 'due';
   const state = isDone ? 'done' : urgency;
-  const when = isDone ? task.doneAt : taskDueAt(task, visit);
 
   return (
     <Row
@@ -34,9 +32,7 @@ export const TaskRow = ({ task, visit, now, disabled, onChange }) => {
         <Stack align="flex-end">
           <Meta color={COLORS[state]}>{t(state)}</Meta>
           <Meta bold color="ink">
-            {isDone && indiaDate(when) !== indiaDate(now)
-              ? format.dayMonth(when)
-              : format.time(when)}
+            {isDone ? format.timeOrDay(task.doneAt, now) : format.time(taskDueAt(task, visit))}
           </Meta>
         </Stack>
       }

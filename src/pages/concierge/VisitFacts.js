@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDial } from '../../hooks/useDial';
 import { useDirections } from '../../hooks/useDirections';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { addressOf } from '../../utilities/addressOf';
 import { dotted } from '../../utilities/dotted';
@@ -44,7 +45,7 @@ export const VisitFacts = ({ visit, now }) => {
           },
           {
             label: t('facts.amount'),
-            value: t('atDesk', { amount: format.rupees(visit.pricePaise) }),
+            value: t('atDesk', { amount: formatRupees(visit.pricePaise) }),
           },
         ]}
       />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { fellThrough } from '../../../rules/appointments';
 import { formatRupees } from '../../localization/formatRupees';
 import { Strip } from '../../widgets/Card';
 import { Amounts } from '../../widgets/Facts';
@@ -15,8 +16,8 @@ const PAYMENTS = {
 /** What the desk collects. A visit that did not go ahead has nothing to collect. */
 export const BookingAmount = ({ booking }) => {
   const { t } = useTranslation('desk', { keyPrefix: 'amount' });
-  const { kind, status, listedPaise, pricePaise, cashbackPaise } = booking;
-  if (status === 'cancelled' || status === 'no_show') return null;
+  const { kind, listedPaise, pricePaise, cashbackPaise } = booking;
+  if (fellThrough(booking)) return null;
 
   const payment = kind === 'tele' ? 'online' : 'atDesk';
   const saving = { color: 'success', bold: true };

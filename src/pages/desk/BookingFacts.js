@@ -16,13 +16,15 @@ export const BookingFacts = ({
     <Facts
       facts={[
         { label: t('facts.when'), value: format.moment(start, now), bold: true },
-        { label: t('facts.doctor'), value: dotted(doctor?.name, doctor?.specialty) },
+        {
+          label: t('facts.doctor'),
+          value: doctor && dotted(doctor.name, format.specialty(doctor.specialty)),
+        },
         { label: t('facts.test'), value: labTest?.name },
         member && {
           label: t('columns.patient'),
           value: dotted(
-            format.nameAndAge(member, now),
-            member.sex && t(`common:sexes.${member.sex}`),
+            format.nameAgeAndSex(member, now),
             member.phone && format.phone(member.phone)
           ),
         },

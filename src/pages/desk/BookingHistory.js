@@ -1,34 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { Strip } from '../../widgets/Card';
 import { Stack } from '../../widgets/Layout';
 import { Timeline } from '../../widgets/StepTrail';
-
-const STATES = { cancelled: 'failed', no_show: 'failed' };
+import { useEventStep } from '../../widgets/useEventStep';
 
 /** Who changed the booking, when and why. */
 export const BookingHistory = ({ events, now }) => {
   const { t } = useTranslation('appointments');
-  const format = useFormat();
+  const stepOf = useEventStep(now);
 
-  const stepOf = ({ status, byRole, reason, at, previousStart }) => ({
-    state: STATES[status] ?? 'done',
-    title: t(previousStart ? 'timeline.rescheduled' : `statuses.${status}`),
-    time: format.moment(at, now),
-    note: dotted(
-      t(`desk:history.by.${byRole}`),
-      previousStart && t('timeline.was', { moment: format.moment(previousStart, now) }),
-      byRole === 'system' ? t(`systemReasons.${reason}`, '') : reason
-    ),
+  const steps = events.map(event => {
+    const { byRole, reason } = event;
+    const step = stepOf(event);
+    const why = byRole === 'system' ? t(`systemReasons.${reason}`, '') : reason;
+    return { ...step, note: dotted(t(`desk:history.by.${byRole}`), step.note, why) };
   });
 
   return (
     <>
       <Strip title={t('desk:history.title')} />
       <Stack padding="medium">
-        <Timeline steps={events.map(stepOf)} />
+        <Timeline steps={steps} />
       </Stack>
     </>
   );

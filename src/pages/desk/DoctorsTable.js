@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOwnDoctorsInfiniteQuery } from '../../api/partner';
+import { useFormat } from '../../localization/useFormat';
 import { InitialsLeaf } from '../../widgets/Leaf';
 import { PagedTable } from '../../widgets/PagedList';
 import { SearchField } from '../../widgets/SearchField';
@@ -12,13 +13,16 @@ import { useSearch } from './useSearch';
 /** The desk's doctors by name, followed by the given columns. */
 export const DoctorsTable = ({ columns, onSelect }) => {
   const { t } = useTranslation('desk');
+  const format = useFormat();
   const { search, q } = useSearch(t('search.doctor'));
   const query = useOwnDoctorsInfiniteQuery({ q });
   const who = [
     useIsTablet() && { width: 40, cell: ({ name }) => <InitialsLeaf name={name} size={40} /> },
     {
       title: t('facts.doctor'),
-      cell: ({ name, specialty }) => <TwoLines title={name} subtitle={specialty} />,
+      cell: ({ name, specialty }) => (
+        <TwoLines title={name} subtitle={format.specialty(specialty)} />
+      ),
     },
   ];
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { isTeleFee } from '../../../rules/fees';
+import { isTeleFee, readPrice } from '../../../rules/fees';
 import { useSetFeesMutation } from '../../api/partner';
 import { useSubmit } from '../../hooks/useSubmit';
-import { Field } from '../../widgets/Field';
 import { FormSheet } from '../../widgets/FormSheet';
 import { Note } from '../../widgets/Note';
+import { RupeeField } from '../../widgets/RupeeField';
 import { useForm } from '../../widgets/useForm';
-import { asTyped, PRICE_LIMITS, readPrice, rupeeInput } from './typedPrices';
+import { asTyped, PRICE_LIMITS } from './typedPrices';
 
 const feesOf = ({ fee, teleFee }) => ({
   feePaise: readPrice(fee),
@@ -34,11 +34,11 @@ export const FeeSheet = ({ doctor, onClose }) => {
 
   return (
     <FormSheet title={doctor.name} form={form} problem={problem} onSave={save} onClose={onClose}>
-      <Field label={t('fees.visit')} {...rupeeInput} {...form.field('fee')} />
-      <Field
+      <RupeeField label={t('fees.visit')} {...form.field('fee')} />
+      <RupeeField
         label={t('fees.tele')}
         hint={t('fees.teleHint')}
-        {...rupeeInput}
+
         {...form.field('teleFee')}
       />
       <Note text={t('priceStays')} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { labPriceFor } from '../../../rules/fees';
+import { labPriceFor, readPrice } from '../../../rules/fees';
 import { useSetLabPriceMutation } from '../../api/partner';
 import { useSubmit } from '../../hooks/useSubmit';
 import { formatRupees } from '../../localization/formatRupees';
@@ -9,11 +9,12 @@ import { Field } from '../../widgets/Field';
 import { FormSheet } from '../../widgets/FormSheet';
 import { Inline } from '../../widgets/Layout';
 import { Note } from '../../widgets/Note';
+import { RupeeField } from '../../widgets/RupeeField';
 import { Text } from '../../widgets/Text';
 import { useToast } from '../../widgets/Toast';
 import { ToggleRow } from '../../widgets/Toggle';
 import { useForm } from '../../widgets/useForm';
-import { asTyped, PRICE_LIMITS, readDiscount, readPrice, rupeeInput } from './typedPrices';
+import { asTyped, PRICE_LIMITS, readDiscount } from './typedPrices';
 
 const valuesOf = ({ mrpPaise, discountPct, available, offer }) => ({
   mrp: asTyped(mrpPaise),
@@ -54,7 +55,7 @@ export const LabPriceSheet = ({ test, onClose }) => {
   return (
     <FormSheet title={test.name} form={form} problem={problem} onSave={save} onClose={onClose}>
       <Inline gap="medium" align="flex-start">
-        <Field grow label={t('amount.listed')} {...rupeeInput} {...form.field('mrp')} />
+        <RupeeField grow label={t('amount.listed')} {...form.field('mrp')} />
         <Field
           grow
           label={t('amount.discount')}

@@ -1,9 +1,6 @@
 import { MAX_LAB_DISCOUNT_PCT, MAX_PRICE_PAISE } from '../../../rules/pricing';
-import { readDecimal, readRupees } from '../../../rules/typed';
+import { readDecimal } from '../../../rules/typed';
 import { formatRupees } from '../../localization/formatRupees';
-
-/** The props that make a Field one for rupees. */
-export const rupeeInput = { leading: '₹', inputMode: 'decimal', maxLength: 16 };
 
 export const PRICE_LIMITS = {
   most: formatRupees(MAX_PRICE_PAISE),
@@ -11,12 +8,6 @@ export const PRICE_LIMITS = {
 };
 
 export const asTyped = paise => (paise === null ? '' : formatRupees(paise).replace('₹', ''));
-
-/** Whole paise, or null for what is not a price. */
-export const readPrice = text => {
-  const paise = readRupees(text);
-  return paise <= MAX_PRICE_PAISE ? paise : null;
-};
 
 /** A whole percentage that a lab may give, or null. Nothing typed is no discount. */
 export const readDiscount = text => {

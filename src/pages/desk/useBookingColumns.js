@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePatientName } from '../../hooks/usePatientName';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
@@ -38,7 +39,7 @@ export const useBookingColumns = now => {
       title: t('columns.amount'),
       width: 80,
       isNumber: true,
-      cell: ({ pricePaise }) => <Text variant="h4">{format.rupees(pricePaise)}</Text>,
+      cell: ({ pricePaise }) => <Text variant="h4">{formatRupees(pricePaise)}</Text>,
     },
     {
       title: t('columns.status'),

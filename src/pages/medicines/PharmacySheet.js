@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { choiceMade } from '../../reducers/cart';
 import { dotted } from '../../utilities/dotted';
@@ -25,7 +26,7 @@ export const PharmacySheet = ({ priced: { lines, prices, quotes, quote }, onClos
       <PharmacyPrice
         paise={totalPaise}
         hasOffer={discountPaise > 0}
-        note={t('cart.save', { amount: format.rupees(discountPaise) })}
+        note={t('cart.save', { amount: formatRupees(discountPaise) })}
       />
     ),
   });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NOTICE_KINDS } from '../../../rules/notices';
 import { orderCode } from '../../../rules/orders';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { Card } from '../../widgets/Card';
 import { Inline } from '../../widgets/Layout';
@@ -29,8 +30,8 @@ export const NoticeCard = ({ notice: { kind, details, createdAt }, now, isNew, o
   const { icon, tone } = TOPIC_LOOKS[NOTICE_KINDS[kind].topic];
   const values = {
     order: orderCode(details.orderNumber),
-    amount: format.rupees(details.amountPaise ?? 0),
-    when: details.start && `${format.day(details.start)}, ${format.time(details.start)}`,
+    amount: formatRupees(details.amountPaise ?? 0),
+    when: details.start && format.dayAndTime(details.start),
     context: details.type,
   };
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { DELIVERY_STEPS, isOpenOrder, isUnfulfilled } from '../../../rules/orders';
 import { useNow } from '../../hooks/useNow';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { cardStyles, Strip } from '../../widgets/Card';
 import { Inline, Stack } from '../../widgets/Layout';
@@ -30,7 +31,7 @@ export const OrderProgress = ({ order }) => {
     title: t(`statuses.${event.status}`),
     note: isUnfulfilled(event)
       ? whyEnded(event, t)
-      : t(`notes.${event.status}`, { amount: format.rupees(order.totalPaise) }),
+      : t(`notes.${event.status}`, { amount: formatRupees(order.totalPaise) }),
     time:
       format.date(event.at) === format.date(lastAt)
         ? format.time(event.at)

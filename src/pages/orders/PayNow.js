@@ -4,7 +4,7 @@ import { processorShare } from '../../../rules/payments';
 import { MINUTE, msUntil, SECOND } from '../../../rules/time';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
-import { useFormat } from '../../localization/useFormat';
+import { formatRupees } from '../../localization/formatRupees';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../widgets/Button';
 import { Meta } from '../../widgets/Text';
@@ -13,7 +13,6 @@ import { useToast } from '../../widgets/Toast';
 /** The footer of an unpaid order: the time that is left, and the way back to its payment page. */
 export const PayNow = ({ order }) => {
   const { t } = useTranslation('orders');
-  const format = useFormat();
   const toast = useToast();
   const isOnline = useIsOnline();
   const { device } = useServices();
@@ -30,7 +29,7 @@ export const PayNow = ({ order }) => {
       <Button
         kind="filled"
         icon="lock"
-        label={t('payNow', { amount: format.rupees(processorShare(order)) })}
+        label={t('payNow', { amount: formatRupees(processorShare(order)) })}
         disabled={!isOnline || Boolean(hindrance)}
         onPress={pay}
       />

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useDial } from '../../hooks/useDial';
 import { useFormat } from '../../localization/useFormat';
-import { dotted } from '../../utilities/dotted';
 import { Facts } from '../../widgets/Facts';
 import { Stack } from '../../widgets/Layout';
 import { Row } from '../../widgets/Row';
@@ -12,9 +11,7 @@ export const CustomerFacts = ({ order: { member, contact, address }, now }) => {
   const { t } = useTranslation('pharmacy');
   const format = useFormat();
   const dial = useDial();
-  const patient =
-    member?.name &&
-    dotted(format.nameAndAge(member, now), member.sex && t(`common:sexes.${member.sex}`));
+  const patient = member?.name ? format.nameAgeAndSex(member, now) : t('unnamed');
   const callable = [contact, member?.phone !== contact?.phone && member].filter(
     person => person?.phone
   );
@@ -24,7 +21,7 @@ export const CustomerFacts = ({ order: { member, contact, address }, now }) => {
       <Stack padding="medium">
         <Facts
           facts={[
-            { label: t('orders:patient'), value: patient ?? t('unnamed'), bold: true },
+            { label: t('orders:patient'), value: patient, bold: true },
             { label: t('allergies'), value: member?.allergies, bold: true, color: 'danger' },
             { label: t('orders:address'), value: address },
           ]}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { orderCode } from '../../../rules/orders';
-import { indiaDate } from '../../../rules/time';
 import { useNow } from '../../hooks/useNow';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { Meta, Text } from '../../widgets/Text';
@@ -13,16 +13,15 @@ import { CounterStatus } from './CounterStatus';
 export const useOrderColumns = () => {
   const { t } = useTranslation('pharmacy');
   const format = useFormat();
-  const today = indiaDate(useNow());
+  const now = useNow();
   const isTablet = useIsTablet();
 
-  const when = ({ placedAt }) =>
-    (indiaDate(placedAt) === today ? format.time : format.dayMonth)(placedAt);
+  const when = ({ placedAt }) => format.timeOrDay(placedAt, now);
   const code = ({ number }) => <Text bold>{orderCode(number)}</Text>;
   const patient = ({ member, status }) => (
     <Text bold={status === 'placed'}>{member?.name ?? t('unnamed')}</Text>
   );
-  const total = ({ totalPaise }) => <Text variant="h4">{format.rupees(totalPaise)}</Text>;
+  const total = ({ totalPaise }) => <Text variant="h4">{formatRupees(totalPaise)}</Text>;
   const status = order => <CounterStatus status={order.status} />;
   const twoLines = (first, second) => order => (
     <>

@@ -7,7 +7,7 @@ import { useFamilyDoctorsQuery } from '../../api/shares';
 import { useAppLock } from '../../hooks/useAppLock';
 import { useRecord } from '../../hooks/useRecords';
 import { useSettled } from '../../hooks/useSettled';
-import { useSpecialtyName } from '../../localization/useSpecialtyName';
+import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Card } from '../../widgets/Card';
@@ -23,7 +23,7 @@ import { ShareSheet } from './ShareSheet';
 /** Whom to share a record with: the family's own doctors first, then all the others. */
 export const SharePage = ({ navigation, route }) => {
   const { t } = useTranslation('records', { keyPrefix: 'share' });
-  const specialtyName = useSpecialtyName();
+  const format = useFormat();
   const lock = useAppLock(useIsFocused());
   const record = useRecord(route.params.recordId);
   const [search, setSearch] = useState('');
@@ -41,7 +41,7 @@ export const SharePage = ({ navigation, route }) => {
       key={doctor.id}
       leading={<InitialsLeaf name={doctor.name} />}
       title={doctor.name}
-      subtitle={dotted(specialtyName(doctor.specialty), doctor.partner?.name)}
+      subtitle={dotted(format.specialty(doctor.specialty), doctor.partner?.name)}
       onPress={() => setChosen(doctor)}
     />
   );

@@ -39,7 +39,7 @@ export const TimeSheet = ({ time, onClose }) => {
   );
 
   return (
-    <Sheet title={`${format.day(start)}, ${format.time(start)}`} footer={footer} onClose={onClose}>
+    <Sheet title={format.dayAndTime(start)} footer={footer} onClose={onClose}>
       <Facts
         facts={[
           { label: t('fields.until'), value: format.time(endsAt) },

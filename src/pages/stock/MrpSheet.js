@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAX_PRICE_PAISE } from '../../../rules/pricing';
-import { readRupees } from '../../../rules/typed';
+import { readPrice } from '../../../rules/fees';
 import { useChangeStockMutation } from '../../api/stock';
 import { useSubmit } from '../../hooks/useSubmit';
 import { formatRupees } from '../../localization/formatRupees';
-import { Field } from '../../widgets/Field';
 import { FormSheet } from '../../widgets/FormSheet';
 import { contentsOf } from '../../widgets/MedicineName';
+import { RupeeField } from '../../widgets/RupeeField';
 import { Meta } from '../../widgets/Text';
 import { useForm } from '../../widgets/useForm';
-
-const isPrice = paise => paise > 0 && paise <= MAX_PRICE_PAISE;
 
 /** Sets the price printed on this pharmacy's packs. Pricing a medicine does not put it on sale. */
 export const MrpSheet = ({ row, onClose }) => {
@@ -21,14 +18,14 @@ export const MrpSheet = ({ row, onClose }) => {
   const form = useForm(
     { mrp: mrpPaise === catalogueMrpPaise ? '' : (mrpPaise / 100).toFixed(2) },
     ({ mrp }) => ({
-      mrp: mrp.trim() && !isPrice(readRupees(mrp)) && t('badMrp'),
+      mrp: mrp.trim() && !readPrice(mrp) && t('badMrp'),
     })
   );
 
   const save = async ({ mrp }) => {
     const { data } = await submit({
       medicineId,
-      mrpPaise: readRupees(mrp),
+      mrpPaise: readPrice(mrp),
       ...(!listed && { available: false }),
     });
     if (data) onClose();
@@ -37,12 +34,10 @@ export const MrpSheet = ({ row, onClose }) => {
   return (
     <FormSheet title={row.name} form={form} problem={problem} onSave={save} onClose={onClose}>
       <Meta>{contentsOf(row)}</Meta>
-      <Field
+      <RupeeField
         autoFocus
         label={t('printedMrp')}
         hint={t('mrpHint', { amount: formatRupees(catalogueMrpPaise) })}
-        leading="₹"
-        inputMode="decimal"
         {...form.field('mrp')}
       />
     </FormSheet>

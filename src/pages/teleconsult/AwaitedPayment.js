@@ -5,6 +5,7 @@ import { useGiveUpHoldMutation } from '../../api/teleconsults';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useSubmit } from '../../hooks/useSubmit';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { useServices } from '../../services/ServicesContext';
 import { dotted } from '../../utilities/dotted';
@@ -47,7 +48,7 @@ export const AwaitedPayment = ({ hold }) => {
       <Button
         kind="filled"
         icon="lock"
-        label={t('checkout.pay', { amount: format.rupees(pricePaise - walletPaise) })}
+        label={t('checkout.pay', { amount: formatRupees(pricePaise - walletPaise) })}
         disabled={!isOnline || !payUrl || secondsLeft === 0}
         onPress={() => device.openLink(payUrl)}
       />

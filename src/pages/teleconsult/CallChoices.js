@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { canChange } from '../../../rules/appointments';
 import { MAX_REASON_LENGTH } from '../../../rules/limits';
 import { useNow } from '../../hooks/useNow';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { Card, Strip } from '../../widgets/Card';
 import { ChoiceBar } from '../../widgets/ChoiceBar';
@@ -29,7 +30,7 @@ export const CallChoices = ({
   const timeAndFee = (
     <Strip
       title={slot ? format.moment(slot.start, now) : t('checkout.startsNow')}
-      meta={<Text variant="h2">{format.rupees(doctor.teleFeePaise)}</Text>}
+      meta={<Text variant="h2">{formatRupees(doctor.teleFeePaise)}</Text>}
     />
   );
 

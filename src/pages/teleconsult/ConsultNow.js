@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDoctorsInfiniteQuery } from '../../api/doctors';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePolling } from '../../hooks/usePolling';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
-import { useSpecialtyName } from '../../localization/useSpecialtyName';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
 import { InitialsLeaf, Leaf } from '../../widgets/Leaf';
@@ -19,7 +19,6 @@ const AT_A_TIME = 3;
 export const ConsultNow = ({ specialty, onPick }) => {
   const { t } = useTranslation('teleconsult', { keyPrefix: 'now' });
   const format = useFormat();
-  const specialtyName = useSpecialtyName();
   const isOnline = useIsOnline();
   const query = useDoctorsInfiniteQuery(
     { mode: 'tele', specialty, availableNow: true, limit: AT_A_TIME },
@@ -39,8 +38,8 @@ export const ConsultNow = ({ specialty, onPick }) => {
           key={doctor.id}
           leading={<InitialsLeaf name={doctor.name} tone="success" />}
           title={doctor.name}
-          subtitle={specialtyName(doctor.specialty)}
-          trailing={<Text variant="h3">{format.rupees(doctor.teleFeePaise)}</Text>}
+          subtitle={format.specialty(doctor.specialty)}
+          trailing={<Text variant="h3">{formatRupees(doctor.teleFeePaise)}</Text>}
           onPress={() => onPick(doctor)}
         />
       ))}

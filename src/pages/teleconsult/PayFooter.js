@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '../../globalStyles';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useFormat } from '../../localization/useFormat';
+import { formatRupees } from '../../localization/formatRupees';
 import { Button } from '../../widgets/Button';
 import { Icon } from '../../widgets/Icon';
 import { Note } from '../../widgets/Note';
@@ -16,11 +16,10 @@ const GONE = ['slot_taken', 'slot_started', 'not_found', 'not_bookable', 'doctor
 
 export const PayFooter = ({ checkout: { consent, wallet, problem, guard, pay } }) => {
   const { t } = useTranslation('teleconsult', { keyPrefix: 'checkout' });
-  const format = useFormat();
   const isOnline = useIsOnline();
   const label =
     wallet.payablePaise > 0
-      ? t('pay', { amount: format.rupees(wallet.payablePaise) })
+      ? t('pay', { amount: formatRupees(wallet.payablePaise) })
       : t('payByWallet');
 
   if (GONE.includes(problem?.code))

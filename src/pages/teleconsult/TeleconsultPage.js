@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDoctorsInfiniteQuery, useSpecialtiesQuery } from '../../api/doctors';
 import { useNow } from '../../hooks/useNow';
-import { useSpecialtyName } from '../../localization/useSpecialtyName';
+import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
@@ -18,7 +18,7 @@ import { UnpaidHold } from './UnpaidHold';
 
 const Specialties = ({ chosen, onChange }) => {
   const { t } = useTranslation();
-  const specialtyName = useSpecialtyName();
+  const format = useFormat();
   const { data: specialties = [] } = useSpecialtiesQuery({ mode: 'tele' });
   return (
     <SideScroll>
@@ -26,7 +26,7 @@ const Specialties = ({ chosen, onChange }) => {
       {specialties.map(({ name }) => (
         <Chip
           key={name}
-          label={specialtyName(name)}
+          label={format.specialty(name)}
           isSelected={name === chosen}
           onPress={() => onChange(name)}
         />

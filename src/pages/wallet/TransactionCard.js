@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { orderCode } from '../../../rules/orders';
-import { indiaDate, msUntil } from '../../../rules/time';
+import { msUntil } from '../../../rules/time';
+import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { Card } from '../../widgets/Card';
 import { Leaf } from '../../widgets/Leaf';
@@ -21,7 +22,6 @@ export const TransactionCard = ({ txn, now, onPress }) => {
   const { reason, amountPaise, orderNumber, doctorName, spendableAt, createdAt } = txn;
   const isCredit = amountPaise > 0;
   const isWaiting = reason === 'opd_cashback' && msUntil(spendableAt, now) > 0;
-  const timeOrDay = indiaDate(spendableAt) === indiaDate(now) ? format.time : format.dayMonth;
   const cause = orderNumber ? t('orders:title', { code: orderCode(orderNumber) }) : doctorName;
 
   return (
@@ -33,14 +33,14 @@ export const TransactionCard = ({ txn, now, onPress }) => {
         trailing={
           <Text variant="h3" color={isCredit ? 'success' : 'ink'}>
             {isCredit && '+'}
-            {format.rupees(amountPaise)}
+            {formatRupees(amountPaise)}
           </Text>
         }
         onPress={onPress}
       >
         <Meta color={isWaiting ? 'warn' : 'muted'}>
           {isWaiting
-            ? t('unlocks', { when: timeOrDay(spendableAt) })
+            ? t('unlocks', { when: format.timeOrDay(spendableAt, now) })
             : format.moment(createdAt, now)}
         </Meta>
       </Row>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePatientChoice } from '../../../hooks/usePatientChoice';
-import { useFormat } from '../../../localization/useFormat';
+import { formatRupees } from '../../../localization/formatRupees';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
 import { Button } from '../../../widgets/Button';
@@ -23,7 +23,6 @@ import { ModeChoice, modesOffered } from './ModeChoice';
 /** A doctor's profile and slots. A visit is booked here; a call goes on to its checkout. */
 export const DoctorBooking = ({ doctor, memberId, firstMode, date }) => {
   const { t } = useTranslation('booking');
-  const format = useFormat();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { id: doctorId, feePaise, teleFeePaise, cashbackPaise } = doctor;
@@ -67,7 +66,7 @@ export const DoctorBooking = ({ doctor, memberId, firstMode, date }) => {
         cost={t('book.nothingNow')}
         perk={
           doctor.partner.offer ? (
-            cashbackPaise > 0 && t('cashback', { amount: format.rupees(cashbackPaise) })
+            cashbackPaise > 0 && t('cashback', { amount: formatRupees(cashbackPaise) })
           ) : (
             <StatusTag tone="warn" label={t('common:price.offerUnavailable')} />
           )
@@ -78,7 +77,7 @@ export const DoctorBooking = ({ doctor, memberId, firstMode, date }) => {
   ) : (
     <SlotFooter hasCheckout choice={choice} labelKey="doctor.continueWith" onTake={checkOut}>
       <TermsLine
-        cost={t('doctor.payNext', { amount: format.rupees(teleFeePaise) })}
+        cost={t('doctor.payNext', { amount: formatRupees(teleFeePaise) })}
         perk={t('doctor.private')}
         patient={patient}
       />

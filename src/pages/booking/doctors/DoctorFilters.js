@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { openDates } from '../../../../rules/schedules';
 import { useSpecialtiesQuery } from '../../../api/doctors';
 import { useFormat } from '../../../localization/useFormat';
-import { useSpecialtyName } from '../../../localization/useSpecialtyName';
 import { Chip } from '../../../widgets/Chip';
 import { Inline } from '../../../widgets/Layout';
 import { OptionSheet } from '../../../widgets/Options';
@@ -45,7 +44,6 @@ export const DoctorFilters = ({
 }) => {
   const { t } = useTranslation('booking');
   const format = useFormat();
-  const specialtyName = useSpecialtyName();
   const { data: specialties = [] } = useSpecialtiesQuery({ mode, cityId: cityChoice.cityId });
 
   return (
@@ -56,7 +54,7 @@ export const DoctorFilters = ({
           title={t('search.specialty')}
           values={[undefined, ...specialties.map(({ name }) => name)]}
           value={specialty}
-          labelOf={name => (name ? specialtyName(name) : t('search.anySpecialty'))}
+          labelOf={name => (name ? format.specialty(name) : t('search.anySpecialty'))}
           onChange={name => onChange({ specialty: name })}
         />
         {mode === 'in_person' && <CityChip grow choice={cityChoice} />}

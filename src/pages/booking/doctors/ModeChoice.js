@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { TELE_MODES } from '../../../../rules/teleconsults';
-import { useFormat } from '../../../localization/useFormat';
+import { formatRupees } from '../../../localization/formatRupees';
 import { ChoiceBar } from '../../../widgets/ChoiceBar';
 import { Amounts } from '../../../widgets/Facts';
 
@@ -13,11 +13,10 @@ export const modesOffered = ({ partner, teleEnabled }) => [
 /** The ways to see a doctor, each with its fee. With no calls on offer there is only the fee. */
 export const ModeChoice = ({ doctor, mode, onChange }) => {
   const { t } = useTranslation('booking');
-  const format = useFormat();
   const options = modesOffered(doctor).map(value => ({
     value,
     label: t(`modes.${value}`),
-    amount: format.rupees(value === 'in_person' ? doctor.feePaise : doctor.teleFeePaise),
+    amount: formatRupees(value === 'in_person' ? doctor.feePaise : doctor.teleFeePaise),
   }));
 
   return doctor.teleEnabled ? (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLabOffersQuery } from '../../../api/labTests';
 import { useCityChoice } from '../../../hooks/useCityChoice';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useFormat } from '../../../localization/useFormat';
+import { formatRupees } from '../../../localization/formatRupees';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
 import { Button } from '../../../widgets/Button';
@@ -21,7 +21,6 @@ import { TestCard } from './TestCard';
 
 export const LabComparePage = ({ navigation, route }) => {
   const { t } = useTranslation('booking');
-  const format = useFormat();
   const isOnline = useIsOnline();
   const cityChoice = useCityChoice();
   const { testId, known, memberId } = route.params;
@@ -42,7 +41,7 @@ export const LabComparePage = ({ navigation, route }) => {
       <Note isCentred icon="concierge" text={t('concierge')} />
       <Button
         kind="filled"
-        label={t('labs.chooseTime', { amount: format.rupees(chosen.pricePaise) })}
+        label={t('labs.chooseTime', { amount: formatRupees(chosen.pricePaise) })}
         disabled={!isOnline}
         onPress={() =>
           navigation.navigate(SCREENS.labSlots, { search, test, known: chosen, memberId })

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLabOffersQuery } from '../../../api/labTests';
 import { usePatientChoice } from '../../../hooks/usePatientChoice';
-import { useFormat } from '../../../localization/useFormat';
+import { formatRupees } from '../../../localization/formatRupees';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
 import { PageScroll } from '../../../widgets/PageScroll';
@@ -19,7 +19,6 @@ import { TestCard } from './TestCard';
 /** `search` is the comparison's own query, which keeps the price here up to date. */
 export const LabSlotsPage = ({ route }) => {
   const { t } = useTranslation('booking');
-  const format = useFormat();
   const { search, test, known, memberId } = route.params;
   const { data } = useLabOffersQuery(search);
   const offer = data?.items.find(({ partnerId }) => partnerId === known.partnerId) ?? known;
@@ -34,7 +33,7 @@ export const LabSlotsPage = ({ route }) => {
     <SlotFooter choice={choice} {...visit}>
       <TermsLine
         cost={t('book.nothingNow')}
-        perk={t('book.atDesk', { amount: format.rupees(pricePaise) })}
+        perk={t('book.atDesk', { amount: formatRupees(pricePaise) })}
         patient={patient}
       />
     </SlotFooter>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLabTestsInfiniteQuery } from '../../../api/labTests';
 import { useCityChoice } from '../../../hooks/useCityChoice';
 import { useSettled } from '../../../hooks/useSettled';
-import { useFormat } from '../../../localization/useFormat';
+import { formatRupees } from '../../../localization/formatRupees';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
 import { CityPage } from '../../../widgets/CityPage';
@@ -19,13 +19,12 @@ import { TestCard } from './TestCard';
 
 const LowestPrice = ({ offers: [{ pricePaise, discountPct }, ...dearer] }) => {
   const { t } = useTranslation('booking');
-  const format = useFormat();
   return (
     <Stack align="flex-end">
       <TextOr variant="caption" color="muted">
         {dearer.length > 0 && t('labs.from')}
       </TextOr>
-      <Text variant="h3">{format.rupees(pricePaise)}</Text>
+      <Text variant="h3">{formatRupees(pricePaise)}</Text>
       <TextOr variant="caption" bold color="success">
         {discountPct > 0 && t('common:price.percentOff', { percent: discountPct })}
       </TextOr>

@@ -25,7 +25,7 @@ export const SlotFooter = ({
   const format = useFormat();
   const isOnline = useIsOnline();
   const [soonSlot, setSoonSlot] = useState(null);
-  const moment = slot && `${format.day(slot.start)}, ${format.time(slot.start)}`;
+  const moment = slot && format.dayAndTime(slot.start);
 
   const press = async () => {
     if (prepare && !(await prepare())) return;

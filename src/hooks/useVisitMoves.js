@@ -9,14 +9,14 @@ import { useUser } from './useUser';
 export const useVisitMoves = appointment => {
   const { role } = useUser();
   const now = useNow();
-  const isOnline = useIsOnline();
   const { submit, problem, clear } = useSubmit(useMoveAppointmentMutation());
 
   return {
     appointment,
     now,
     problem,
-    refusalOf: status => (isOnline ? refusalOfMove(appointment, status, role, now) : 'offline'),
+    disabled: !useIsOnline(),
+    refusalOf: status => refusalOfMove(appointment, status, role, now),
     onMove: (status, reason) =>
       submit({ id: appointment.id, start: appointment.start, status, reason }),
     onClear: clear,

@@ -13,11 +13,12 @@ const Tabs = createBottomTabNavigator();
 
 const TabScene = ({ userName, children }) => {
   const isAboveTabBar = !useIsTablet();
+  const isCovered = !useIsFocused();
   // A phone detaches a tab that is out of sight. Hidden, it would lose its scroll position on iOS.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isHidden = isCovered && Platform.OS === 'web';
   return (
     <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>
-      <PlacementContext value={{ isAboveTabBar, userName }}>{children}</PlacementContext>
+      <PlacementContext value={{ isAboveTabBar, isCovered, userName }}>{children}</PlacementContext>
     </View>
   );
 };

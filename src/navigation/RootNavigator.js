@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -21,13 +21,12 @@ const THEME = {
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const FIRST_SCREENS = [SCREENS.tabs, SCREENS.signIn];
 
-const withPlacement = ({ navigation, route, children }) => (
-  <PlacementContext
-    value={{ onBack: FIRST_SCREENS.includes(route.name) ? undefined : navigation.goBack }}
-  >
-    {children}
-  </PlacementContext>
-);
+const StackScene = ({ navigation, route, children }) => {
+  const onBack = FIRST_SCREENS.includes(route.name) ? undefined : navigation.goBack;
+  const isCovered = !useIsFocused();
+
+  return <PlacementContext value={{ onBack, isCovered }}>{children}</PlacementContext>;
+};
 
 /** The signed-in role's screens. Each person gets a new stack, so nothing of the last one's stays. */
 export const RootNavigator = () => {
@@ -40,7 +39,10 @@ export const RootNavigator = () => {
       <StatusBar barStyle="dark-content" />
       <NavigationContainer key={user?.id} theme={THEME} documentTitle={{ enabled: false }}>
         <Portal.Host>
-          <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={withPlacement}>
+          <Stack.Navigator
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={scene => <StackScene {...scene} />}
+          >
             {user && <Stack.Screen name={SCREENS.tabs} component={RoleTabs} />}
             {screens.map(([name, component]) => (
               <Stack.Screen key={name} name={name} component={component} />

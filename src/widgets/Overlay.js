@@ -1,6 +1,8 @@
-import { useLayoutEffect, useState } from 'react';
+import { use, useLayoutEffect, useState } from 'react';
 import { Animated, Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
+
+import { PlacementContext } from './frameContexts';
 
 const FADE_IN = { toValue: 1, duration: 200, useNativeDriver: true };
 
@@ -40,8 +42,13 @@ const InOwnWindow = ({ label, onClose, children }) => (
   </Modal>
 );
 
-/** Covers the whole app while mounted. Android's back button and VoiceOver's escape close it. */
+/**
+ * Covers the whole app while mounted, but steps aside for a page that opens over its own. Android's
+ * back button and VoiceOver's escape close it.
+ */
 export const Overlay = ({ onClose, ...overlay }) => {
   const Cover = Platform.OS === 'ios' ? OverNavigator : InOwnWindow;
+  if (use(PlacementContext).isCovered) return null;
+
   return <Cover onClose={() => onClose()} {...overlay} />;
 };

@@ -8,8 +8,8 @@ import { Facts } from './Facts';
 import { Stack } from './Layout';
 import { Loaded } from './Loaded';
 import { Note } from './Note';
-import { useItems } from './PagedList';
 import { RecordRow } from './RecordRow';
+import { useItems } from './useItems';
 
 const SharedRecords = ({ shares, onOpen }) => {
   const { t } = useTranslation('doctorConsole', { keyPrefix: 'notes' });

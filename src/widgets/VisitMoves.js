@@ -18,7 +18,7 @@ const MOVES = {
 const ROWS = { booked: [['reject', 'confirm']], confirmed: [['cancel', 'noShow'], ['complete']] };
 
 /** An open appointment's buttons, from `useVisitMoves`. A move that ends it asks first. */
-export const VisitMoves = ({ appointment, now, problem, refusalOf, onMove, onClear }) => {
+export const VisitMoves = ({ appointment, now, problem, disabled, refusalOf, onMove, onClear }) => {
   const { t } = useTranslation('desk', { keyPrefix: 'moves' });
   const format = useFormat();
   const [asking, setAsking] = useState(null);
@@ -41,7 +41,7 @@ export const VisitMoves = ({ appointment, now, problem, refusalOf, onMove, onCle
         grow
         {...look}
         label={t(`${move}.button`)}
-        disabled={Boolean(refusalOf(status))}
+        disabled={disabled || Boolean(refusalOf(status))}
         onPress={() => (move === 'confirm' ? onMove(status) : ask(move))}
       />
     );

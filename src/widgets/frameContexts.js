@@ -3,5 +3,5 @@ import { createContext } from 'react';
 /** `{ isOnline, isServerFailing, syncedAt, clockOffset, unsentCount, onRetry }` */
 export const ConnectionContext = createContext({ isOnline: true });
 
-/** Where the navigator put this page: `{ onBack?, isAboveTabBar? }`. */
+/** Where the navigator put this page: `{ onBack?, isAboveTabBar?, isCovered, userName? }`. */
 export const PlacementContext = createContext({});

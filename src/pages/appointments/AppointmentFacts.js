@@ -6,14 +6,7 @@ import { useFormat } from '../../localization/useFormat';
 import { addressOf } from '../../utilities/addressOf';
 import { dotted } from '../../utilities/dotted';
 import { Facts } from '../../widgets/Facts';
-import { Meta, Text } from '../../widgets/Text';
-
-const Named = ({ name, detail, bold }) => (
-  <>
-    <Text bold={bold}>{name}</Text>
-    <Meta>{detail}</Meta>
-  </>
-);
+import { TwoLines } from '../../widgets/TwoLines';
 
 export const AppointmentFacts = ({ appointment, now }) => {
   const { t } = useTranslation('appointments', { keyPrefix: 'facts' });
@@ -43,10 +36,9 @@ export const AppointmentFacts = ({ appointment, now }) => {
         doctor && {
           label: t('doctor'),
           value: (
-            <Named
-              bold
-              name={doctor.name}
-              detail={dotted(
+            <TwoLines
+              title={doctor.name}
+              subtitle={dotted(
                 format.specialty(doctor.specialty),
                 isCall && t('registration', { number: doctor.registrationNo })
               )}
@@ -56,7 +48,7 @@ export const AppointmentFacts = ({ appointment, now }) => {
         { label: t('test'), value: labTest?.name, bold: true },
         !isCall && {
           label: t('place'),
-          value: <Named name={partner.name} detail={addressOf(partner)} />,
+          value: <TwoLines bold={false} title={partner.name} subtitle={addressOf(partner)} />,
         },
         { label: t('patient'), value: member && format.nameAndAge(member, now) },
         { label: t('reason'), value: reason },

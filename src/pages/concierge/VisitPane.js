@@ -8,20 +8,18 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePatientName } from '../../hooks/usePatientName';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useUser } from '../../hooks/useUser';
-import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { Button } from '../../widgets/Button';
 import { Divided, Strip } from '../../widgets/Card';
+import { DetailPane } from '../../widgets/DetailPane';
 import { Note } from '../../widgets/Note';
 import { ProblemCard } from '../../widgets/ProblemCard';
-import { DetailPane } from '../../widgets/SplitView';
 import { ProgressTag } from './ProgressTag';
 import { TaskRow } from './TaskRow';
 import { VisitFacts } from './VisitFacts';
 
 export const VisitPane = ({ visit, now, onChanged, onClose }) => {
   const { t } = useTranslation('concierge');
-  const format = useFormat();
   const nameOf = usePatientName();
   const { navigate } = useNavigation();
   const user = useUser();
@@ -49,7 +47,6 @@ export const VisitPane = ({ visit, now, onChanged, onClose }) => {
   const footer = (
     <>
       <ProblemCard problem={claim.problem ?? mark.problem} />
-      {!isOnline && <Note icon="offline" text={format.problem({ code: 'offline' })} />}
       {isQueued || takesDocuments(visit) ? (
         <Button disabled={!isOnline} {...action} />
       ) : (

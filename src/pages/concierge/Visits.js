@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +6,9 @@ import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { EmptyState } from '../../widgets/EmptyState';
-import { PagedTable, useItems } from '../../widgets/PagedList';
-import { PageScroll } from '../../widgets/PageScroll';
+import { PagedTable } from '../../widgets/PagedTable';
 import { SplitView } from '../../widgets/SplitView';
+import { useItems } from '../../widgets/useItems';
 import { useVisitColumns } from './useVisitColumns';
 import { VisitPane } from './VisitPane';
 
@@ -19,7 +18,6 @@ const ICONS = { mine: 'tasks', done: 'checkAll', queue: 'queue' };
 export const Visits = ({ view, children }) => {
   const { t } = useTranslation('concierge');
   const now = useNow();
-  const isFocused = useIsFocused();
   const query = useConciergeVisitsInfiniteQuery({ view }, usePolling());
   useRefreshOnReturn(query);
   const columns = useVisitColumns(now);
@@ -34,8 +32,7 @@ export const Visits = ({ view, children }) => {
   return (
     <SplitView
       detail={
-        visit &&
-        isFocused && (
+        visit && (
           <VisitPane
             key={id}
             visit={visit}
@@ -45,9 +42,7 @@ export const Visits = ({ view, children }) => {
           />
         )
       }
-      hint={
-        <EmptyState icon="concierge" tone="info" title={t('hint.title')} text={t('hint.text')} />
-      }
+      hint={{ icon: 'concierge', title: t('hint.title'), text: t('hint.text') }}
     >
       {children}
       <PagedTable
@@ -56,13 +51,11 @@ export const Visits = ({ view, children }) => {
         selectedId={id}
         onSelect={row => choose({ id: row.id })}
         empty={
-          <PageScroll>
-            <EmptyState
-              icon={ICONS[view]}
-              title={t(`empty.${view}.title`)}
-              text={t(`empty.${view}.text`)}
-            />
-          </PageScroll>
+          <EmptyState
+            icon={ICONS[view]}
+            title={t(`empty.${view}.title`)}
+            text={t(`empty.${view}.text`)}
+          />
         }
       />
     </SplitView>

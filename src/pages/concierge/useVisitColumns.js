@@ -4,6 +4,7 @@ import { nextTask, taskDueAt } from '../../../rules/concierge';
 import { usePatientName } from '../../hooks/usePatientName';
 import { useFormat } from '../../localization/useFormat';
 import { Meta } from '../../widgets/Text';
+import { TimeCell } from '../../widgets/TimeCell';
 import { TwoLines } from '../../widgets/TwoLines';
 import { useIsTablet } from '../../widgets/useIsTablet';
 import { ProgressTag } from './ProgressTag';
@@ -21,12 +22,7 @@ export const useVisitColumns = now => {
     isTablet && {
       title: t('columns.due'),
       width: 96,
-      cell: visit => (
-        <TwoLines
-          title={format.time(dueAt(visit))}
-          subtitle={format.relativeDay(dueAt(visit), now)}
-        />
-      ),
+      cell: visit => <TimeCell when={dueAt(visit)} now={now} />,
     },
     {
       title: t('columns.visit'),

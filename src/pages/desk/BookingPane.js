@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { isOpen } from '../../../rules/appointments';
@@ -10,8 +10,8 @@ import { useVisitMoves } from '../../hooks/useVisitMoves';
 import { SCREENS } from '../../screenNames';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
 import { Button } from '../../widgets/Button';
+import { DetailPane } from '../../widgets/DetailPane';
 import { Inline, Stack } from '../../widgets/Layout';
-import { DetailPane } from '../../widgets/SplitView';
 import { VisitMoves } from '../../widgets/VisitMoves';
 import { BookingAmount } from './BookingAmount';
 import { BookingFacts } from './BookingFacts';
@@ -25,8 +25,6 @@ export const BookingPane = ({ known, onClose }) => {
   const nameOf = usePatientName();
   const booking = useAppointment(known.id, known).data;
   const moves = useVisitMoves(booking);
-  // On a phone this is a sheet, which would cover the page that it opens.
-  if (!useIsFocused()) return null;
 
   const { id, kind, mode, status, member, contact } = booking;
   const phone = member?.phone ?? contact?.phone;

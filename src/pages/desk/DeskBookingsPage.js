@@ -6,15 +6,16 @@ import { useAppointmentsInfiniteQuery } from '../../api/appointments';
 import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
-import { EmptyState } from '../../widgets/EmptyState';
+import { useSearch } from '../../hooks/useSearch';
+import { useUser } from '../../hooks/useUser';
+import { withCount } from '../../utilities/withCount';
 import { ListTools } from '../../widgets/ListTools';
-import { PagedTable } from '../../widgets/PagedList';
+import { PagedTable } from '../../widgets/PagedTable';
+import { PartnerFrame } from '../../widgets/PartnerFrame';
 import { SplitView } from '../../widgets/SplitView';
 import { BookingPane } from './BookingPane';
-import { DeskFrame } from './DeskFrame';
 import { NothingHere } from './NothingHere';
 import { useBookingColumns } from './useBookingColumns';
-import { useSearch } from './useSearch';
 
 // Active holds all that the desk has yet to close, so a visit left open yesterday leads the list.
 const VIEWS = {
@@ -26,6 +27,7 @@ const VIEWS = {
 
 export const DeskBookingsPage = () => {
   const { t } = useTranslation('desk');
+  const { partner } = useUser();
   const now = useNow();
   const [view, setView] = useState('active');
   const [selected, setSelected] = useState(null);
@@ -37,20 +39,18 @@ export const DeskBookingsPage = () => {
   const counts = query.data?.pages[0].counts ?? {};
   const options = Object.keys(VIEWS).map(value => ({
     value,
-    label: t(`views.${value}`, { context: counts[value] > 0 && 'counted', n: counts[value] }),
+    label: withCount(t(`views.${value}`), counts[value] || undefined),
   }));
 
   return (
-    <DeskFrame>
+    <PartnerFrame partner={partner}>
       <SplitView
         detail={
           selected && (
             <BookingPane key={selected.id} known={selected} onClose={() => setSelected(null)} />
           )
         }
-        hint={
-          <EmptyState icon="bookings" tone="info" title={t('hint.title')} text={t('hint.text')} />
-        }
+        hint={{ icon: 'bookings', title: t('hint.title'), text: t('hint.text') }}
       >
         <ListTools
           filter={{ label: t('views.label'), options, value: view, onChange: setView }}
@@ -64,6 +64,6 @@ export const DeskBookingsPage = () => {
           empty={<NothingHere list={view} icon="bookings" q={q} />}
         />
       </SplitView>
-    </DeskFrame>
+    </PartnerFrame>
   );
 };

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOwnDoctorsInfiniteQuery } from '../../api/partner';
+import { useSearch } from '../../hooks/useSearch';
 import { useFormat } from '../../localization/useFormat';
 import { InitialsLeaf } from '../../widgets/Leaf';
-import { PagedTable } from '../../widgets/PagedList';
+import { PagedTable } from '../../widgets/PagedTable';
 import { SearchField } from '../../widgets/SearchField';
 import { TwoLines } from '../../widgets/TwoLines';
 import { useIsTablet } from '../../widgets/useIsTablet';
 import { NothingHere } from './NothingHere';
-import { useSearch } from './useSearch';
 
 /** The desk's doctors by name, followed by the given columns. */
 export const DoctorsTable = ({ columns, onSelect }) => {

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useOwnLabPricesInfiniteQuery } from '../../api/partner';
 import { useOfferSwitch } from '../../hooks/useOfferSwitch';
+import { useSearch } from '../../hooks/useSearch';
 import { ListTools } from '../../widgets/ListTools';
 import { Callout } from '../../widgets/Note';
 import { OfferSwitch } from '../../widgets/OfferSwitch';
-import { PagedTable } from '../../widgets/PagedList';
+import { PagedTable } from '../../widgets/PagedTable';
 import { LabPriceSheet } from './LabPriceSheet';
 import { NothingHere } from './NothingHere';
 import { TablePage } from './TablePage';
 import { useLabPriceColumns } from './useLabPriceColumns';
-import { useSearch } from './useSearch';
 
 const LISTS = ['listed', 'unlisted'];
 

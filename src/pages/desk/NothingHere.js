@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../widgets/EmptyState';
-import { PageScroll } from '../../widgets/PageScroll';
 
 /** An empty table, which is either a search that found nothing or the named list. */
 export const NothingHere = ({ list, icon, q }) => {
   const { t } = useTranslation('desk', { keyPrefix: `empty.${q ? 'search' : list}` });
-  return (
-    <PageScroll>
-      <EmptyState icon={q ? 'search' : icon} title={t('title')} text={t('text')} />
-    </PageScroll>
-  );
+  return <EmptyState icon={q ? 'search' : icon} title={t('title')} text={t('text')} />;
 };

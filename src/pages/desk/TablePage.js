@@ -1,12 +1,13 @@
+import { useUser } from '../../hooks/useUser';
 import { Stack } from '../../widgets/Layout';
+import { PartnerFrame } from '../../widgets/PartnerFrame';
 import { useIsTablet } from '../../widgets/useIsTablet';
-import { DeskFrame } from './DeskFrame';
 
 /** A desk page that is one table from side to side, under its tools. */
 export const TablePage = ({ children }) => (
-  <DeskFrame>
+  <PartnerFrame partner={useUser().partner}>
     <Stack grow gap="medium" padding="medium" style={useIsTablet() && { padding: 20 }}>
       {children}
     </Stack>
-  </DeskFrame>
+  </PartnerFrame>
 );

@@ -6,7 +6,7 @@ import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
 import { Meta, Text } from '../../widgets/Text';
-import { TwoLines } from '../../widgets/TwoLines';
+import { TimeCell } from '../../widgets/TimeCell';
 import { useIsTablet } from '../../widgets/useIsTablet';
 
 export const useBookingColumns = now => {
@@ -19,9 +19,7 @@ export const useBookingColumns = now => {
     isTablet && {
       title: t('columns.time'),
       width: 96,
-      cell: ({ start }) => (
-        <TwoLines title={format.time(start)} subtitle={format.relativeDay(start, now)} />
-      ),
+      cell: ({ start }) => <TimeCell when={start} now={now} />,
     },
     {
       title: t('columns.patient'),

@@ -8,7 +8,7 @@ import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useFormat } from '../../localization/useFormat';
 import { Button } from '../../widgets/Button';
 import { Callout } from '../../widgets/Note';
-import { useItems } from '../../widgets/PagedList';
+import { useItems } from '../../widgets/useItems';
 
 /** The call that needs the doctor most: one whose patient is waiting, else one not yet joined. */
 export const NextCall = ({ now, isWaiting, onJoin }) => {

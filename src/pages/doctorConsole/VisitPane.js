@@ -5,19 +5,18 @@ import { isOpen } from '../../../rules/appointments';
 import { takesDocuments } from '../../../rules/records';
 import { roomState } from '../../../rules/teleconsults';
 import { SECOND } from '../../../rules/time';
-import { useAppointmentQuery } from '../../api/appointments';
+import { useAppointment } from '../../hooks/useAppointment';
 import { useNow } from '../../hooks/useNow';
 import { usePatientNotes } from '../../hooks/usePatientNotes';
-import { usePolling } from '../../hooks/usePolling';
 import { useVisitMoves } from '../../hooks/useVisitMoves';
 import { SCREENS } from '../../screenNames';
 import { Divided } from '../../widgets/Card';
+import { DetailPane } from '../../widgets/DetailPane';
 import { JoinButton } from '../../widgets/JoinButton';
 import { Stack } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
 import { PatientNotes } from '../../widgets/PatientNotes';
 import { Row } from '../../widgets/Row';
-import { DetailPane } from '../../widgets/SplitView';
 import { VisitMoves } from '../../widgets/VisitMoves';
 import { VisitStatus } from './VisitStatus';
 
@@ -26,7 +25,7 @@ export const VisitPane = ({ known, isWaiting, onJoin, onClose }) => {
   const { t } = useTranslation('doctorConsole');
   const { navigate } = useNavigation();
   const now = useNow(SECOND);
-  const visit = useAppointmentQuery(known.id, usePolling()).currentData ?? known;
+  const visit = useAppointment(known.id, known).data;
   const notes = usePatientNotes(visit);
   const moves = useVisitMoves(visit);
   const prescribe = () =>
@@ -36,7 +35,7 @@ export const VisitPane = ({ known, isWaiting, onJoin, onClose }) => {
     <DetailPane
       title={visit.member?.name ?? t('patient')}
       tag={<VisitStatus status={visit.status} isWaiting={isWaiting} />}
-      footer={isOpen(visit) && <VisitMoves {...moves} />}
+      footer={(isOpen(visit) || moves.problem) && <VisitMoves {...moves} />}
       onClose={onClose}
     >
       <Divided>

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { EmptyState } from '../../widgets/EmptyState';
-import { PagedTable } from '../../widgets/PagedList';
-import { PageScroll } from '../../widgets/PageScroll';
+import { PagedTable } from '../../widgets/PagedTable';
 import { Meta, Text } from '../../widgets/Text';
-import { TwoLines } from '../../widgets/TwoLines';
+import { TimeCell } from '../../widgets/TimeCell';
 import { useIsTablet } from '../../widgets/useIsTablet';
 import { VisitStatus } from './VisitStatus';
 
@@ -30,12 +29,12 @@ export const VisitTable = ({ period, now, isWaiting, ...table }) => {
     </>
   );
 
-  const timeOverDay = ({ start }) => (
-    <TwoLines title={format.time(start)} subtitle={format.relativeDay(start, now)} />
-  );
-
   const columns = [
-    isTablet && { title: t('columns.time'), width: 96, cell: timeOverDay },
+    isTablet && {
+      title: t('columns.time'),
+      width: 96,
+      cell: ({ start }) => <TimeCell when={start} now={now} />,
+    },
     { title: t('patient'), cell: patientOf },
     isTablet && { title: t('columns.kind'), width: 92, cell: modeOf },
     {
@@ -44,10 +43,6 @@ export const VisitTable = ({ period, now, isWaiting, ...table }) => {
       cell: visit => <VisitStatus status={visit.status} isWaiting={isWaiting(visit)} />,
     },
   ];
-  const empty = (
-    <PageScroll>
-      <EmptyState icon="bookings" title={t(`none.${period}`)} text={t('none.text')} />
-    </PageScroll>
-  );
+  const empty = <EmptyState icon="bookings" title={t(`none.${period}`)} text={t('none.text')} />;
   return <PagedTable columns={columns} empty={empty} {...table} />;
 };

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +10,9 @@ import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useUser } from '../../hooks/useUser';
 import { SCREENS } from '../../screenNames';
 import { dotted } from '../../utilities/dotted';
+import { withCount } from '../../utilities/withCount';
 import { AppFrame } from '../../widgets/AppFrame';
 import { ChoiceBar } from '../../widgets/ChoiceBar';
-import { EmptyState } from '../../widgets/EmptyState';
 import { SplitView } from '../../widgets/SplitView';
 import { AvailableNowSwitch } from './AvailableNowSwitch';
 import { NextCall } from './NextCall';
@@ -27,7 +26,6 @@ export const VisitsPage = ({ navigation }) => {
   const { t } = useTranslation('doctorConsole');
   const user = useUser();
   const now = useNow();
-  const isFocused = useIsFocused();
   const [period, setPeriod] = useState(PERIODS[0]);
   const [chosen, setChosen] = useState(null);
 
@@ -39,7 +37,7 @@ export const VisitsPage = ({ navigation }) => {
   useRefreshOnReturn(visits);
   useRefreshOnReturn(waiting);
   const counts = visits.data?.pages[0].counts;
-  const labelOf = value => t(`periods.${value}`) + (counts?.[value] ? ` (${counts[value]})` : '');
+  const labelOf = value => withCount(t(`periods.${value}`), counts?.[value] || undefined);
   const isWaiting = ({ id }) => Boolean(waiting.data?.includes(id));
 
   // Chosen first, so that the visit is open for completing when the call is over.
@@ -47,7 +45,7 @@ export const VisitsPage = ({ navigation }) => {
     setChosen(known);
     navigation.navigate(SCREENS.room, { appointmentId: known.id, known });
   };
-  const pane = chosen && isFocused && (
+  const pane = chosen && (
     <VisitPane
       key={chosen.id}
       known={chosen}
@@ -61,9 +59,7 @@ export const VisitsPage = ({ navigation }) => {
     <AppFrame title={t('tab')} subtitle={dotted(t('console'), user.partner?.name)}>
       <SplitView
         detail={pane}
-        hint={
-          <EmptyState icon="person" tone="neutral" title={t('hint.title')} text={t('hint.text')} />
-        }
+        hint={{ icon: 'person', title: t('hint.title'), text: t('hint.text') }}
       >
         <AvailableNowSwitch now={now} />
         <NextCall now={now} isWaiting={isWaiting} onJoin={join} />

@@ -1,19 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSharesInfiniteQuery } from '../../api/shares';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearch } from '../../hooks/useSearch';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Card } from '../../widgets/Card';
 import { EmptyState } from '../../widgets/EmptyState';
 import { Note } from '../../widgets/Note';
-import { PagedList, useItems } from '../../widgets/PagedList';
+import { PagedList } from '../../widgets/PagedList';
 import { RecordRow } from '../../widgets/RecordRow';
 import { SearchField } from '../../widgets/SearchField';
+import { useItems } from '../../widgets/useItems';
 import { usePatientLabel } from './usePatientLabel';
 
 const patientsOf = shares => [
@@ -25,8 +25,7 @@ export const SharedRecordsPage = ({ navigation }) => {
   const { t } = useTranslation('records');
   const format = useFormat();
   const labelOf = usePatientLabel();
-  const [search, setSearch] = useState('');
-  const q = useSettled(search.trim());
+  const { search, q } = useSearch(t('shared.search'));
   const query = useSharesInfiniteQuery({ q, limit: 100 }, usePolling());
   const shares = useItems(query) ?? [];
   useRefreshOnReturn(query);
@@ -52,10 +51,7 @@ export const SharedRecordsPage = ({ navigation }) => {
   );
 
   return (
-    <AppFrame
-      title={t('shared.title')}
-      toolbar={<SearchField label={t('shared.search')} value={search} onChange={setSearch} />}
-    >
+    <AppFrame title={t('shared.title')} toolbar={<SearchField {...search} />}>
       <PagedList
         query={query}
         data={patientsOf(shares)}

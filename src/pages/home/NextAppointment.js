@@ -13,7 +13,7 @@ import { SCREENS } from '../../screenNames';
 import { AppointmentCard } from '../../widgets/AppointmentCard';
 import { JoinButton } from '../../widgets/JoinButton';
 import { Stack } from '../../widgets/Layout';
-import { useItems } from '../../widgets/PagedList';
+import { useItems } from '../../widgets/useItems';
 
 /** The family's next appointment, if it has one. A call that can be joined goes before the rest. */
 export const NextAppointment = () => {

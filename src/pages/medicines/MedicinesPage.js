@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useCityChoice } from '../../hooks/useCityChoice';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearch } from '../../hooks/useSearch';
 import { choiceMade } from '../../reducers/cart';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
@@ -18,8 +18,7 @@ export const MedicinesPage = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const cityChoice = useCityChoice();
   const priced = usePricedCart();
-  const [text, setText] = useState('');
-  const q = useSettled(text.trim());
+  const { search, q } = useSearch(t('search.label'));
 
   const { memberId } = route.params ?? {};
   useEffect(() => {
@@ -29,11 +28,7 @@ export const MedicinesPage = ({ navigation, route }) => {
   return (
     <AppFrame
       title={t('search.title')}
-      toolbar={
-        cityChoice.cityId && (
-          <SearchField label={t('search.label')} value={text} onChange={setText} />
-        )
-      }
+      toolbar={cityChoice.cityId && <SearchField {...search} />}
       footer={
         priced.lines.length > 0 && (
           <CartBar

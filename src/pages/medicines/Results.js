@@ -7,9 +7,10 @@ import { EmptyState } from '../../widgets/EmptyState';
 import { Stack } from '../../widgets/Layout';
 import { shownData } from '../../widgets/Loaded';
 import { Callout } from '../../widgets/Note';
-import { PagedList, useItems } from '../../widgets/PagedList';
+import { PagedList } from '../../widgets/PagedList';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Meta } from '../../widgets/Text';
+import { useItems } from '../../widgets/useItems';
 import { BuyAgain } from './BuyAgain';
 import { MedicineCard } from './MedicineCard';
 

@@ -8,7 +8,8 @@ import { useOrderAgain } from '../../hooks/useOrderAgain';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
 import { EmptyState } from '../../widgets/EmptyState';
-import { PagedList, useItems } from '../../widgets/PagedList';
+import { PagedList } from '../../widgets/PagedList';
+import { useItems } from '../../widgets/useItems';
 import { NoticeCard } from './NoticeCard';
 
 /** Marks what is shown as read, and gives the ids that were new, which stay marked for this visit. */

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useDial } from '../../hooks/useDial';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
+import { CallRow } from '../../widgets/CallRow';
 import { Card } from '../../widgets/Card';
 import { Facts } from '../../widgets/Facts';
 import { Stack } from '../../widgets/Layout';
-import { Row } from '../../widgets/Row';
 
 /** Who fills an order, for whom and where to. */
 export const PharmacyFacts = ({ order: { partner, member, address } }) => {
@@ -26,13 +26,7 @@ export const PharmacyFacts = ({ order: { partner, member, address } }) => {
           ]}
         />
       </Stack>
-      <Row
-        icon="call"
-        title={t('call')}
-        trailing={format.phone(partner.phone)}
-        hasChevron={false}
-        onPress={() => dial(partner.phone)}
-      />
+      <CallRow title={t('call')} phone={partner.phone} onDial={dial} />
     </Card>
   );
 };

@@ -32,7 +32,7 @@ export const CounterActions = ({ order: { id, status, totalPaise } }) => {
   return (
     <>
       <ProblemCard problem={!isEnding && problem} />
-      <Meta>{isOnline ? refundNote : t('common:connection.offline')}</Meta>
+      <Meta>{isOnline && refundNote}</Meta>
       <Inline>
         <Button
           grow

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDial } from '../../hooks/useDial';
 import { useFormat } from '../../localization/useFormat';
+import { CallRow } from '../../widgets/CallRow';
 import { Facts } from '../../widgets/Facts';
 import { Stack } from '../../widgets/Layout';
-import { Row } from '../../widgets/Row';
 
 /** Who an order is for and where it goes. A patient with a phone of their own can be called too. */
 export const CustomerFacts = ({ order: { member, contact, address }, now }) => {
@@ -28,14 +28,12 @@ export const CustomerFacts = ({ order: { member, contact, address }, now }) => {
         />
       </Stack>
       {callable.map(person => (
-        <Row
+        <CallRow
           key={person.phone}
           isZebra
-          icon="call"
           title={person.name ? t('call', { name: format.firstName(person) }) : t('callCustomer')}
-          trailing={format.phone(person.phone)}
-          hasChevron={false}
-          onPress={() => dial(person.phone)}
+          phone={person.phone}
+          onDial={dial}
         />
       ))}
     </>

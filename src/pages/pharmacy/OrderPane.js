@@ -4,14 +4,15 @@ import { isOpenOrder, isUnfulfilled, orderCode } from '../../../rules/orders';
 import { useOrderQuery } from '../../api/orders';
 import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { Divided } from '../../widgets/Card';
+import { DetailPane } from '../../widgets/DetailPane';
 import { Stack } from '../../widgets/Layout';
 import { Loaded, shownData } from '../../widgets/Loaded';
 import { Callout } from '../../widgets/Note';
 import { ORDER_LOOKS, whyEnded } from '../../widgets/OrderStatus';
-import { DetailPane } from '../../widgets/SplitView';
 import { CounterActions } from './CounterActions';
 import { CounterStatus } from './CounterStatus';
 import { CustomerFacts } from './CustomerFacts';
@@ -40,6 +41,7 @@ export const OrderPane = ({ id, onClose }) => {
   const format = useFormat();
   const now = useNow();
   const query = useOrderQuery(id, usePolling());
+  useRefreshOnReturn(query);
   const order = shownData(query);
   const frame = order && {
     title: t('title', { code: orderCode(order.number) }),

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,14 +5,13 @@ import { ORDER_STAGES } from '../../../rules/orders';
 import { useOrdersInfiniteQuery } from '../../api/orders';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearch } from '../../hooks/useSearch';
 import { useUser } from '../../hooks/useUser';
-import { dotted } from '../../utilities/dotted';
-import { AppFrame } from '../../widgets/AppFrame';
+import { withCount } from '../../utilities/withCount';
 import { EmptyState } from '../../widgets/EmptyState';
 import { ListTools } from '../../widgets/ListTools';
-import { PagedTable } from '../../widgets/PagedList';
-import { PageScroll } from '../../widgets/PageScroll';
+import { PagedTable } from '../../widgets/PagedTable';
+import { PartnerFrame } from '../../widgets/PartnerFrame';
 import { SplitView } from '../../widgets/SplitView';
 import { OrderPane } from './OrderPane';
 import { useOrderColumns } from './useOrderColumns';
@@ -23,38 +21,31 @@ export const OrdersPage = () => {
   const { t } = useTranslation('pharmacy');
   const { partner } = useUser();
   const [stage, setStage] = useState();
-  const [search, setSearch] = useState('');
+  const { search, q } = useSearch(t('search'));
   const [selectedId, setSelectedId] = useState();
-  const q = useSettled(search.trim());
   const query = useOrdersInfiniteQuery({ stage, q }, usePolling());
   useRefreshOnReturn(query);
 
   const counts = query.data?.pages[0].counts;
   const stages = [undefined, ...Object.keys(ORDER_STAGES)].map(value => {
     const name = value ?? 'all';
-    return { value, label: t(`stages.${name}`) + (counts ? ` (${counts[name]})` : '') };
+    return { value, label: withCount(t(`stages.${name}`), counts?.[name]) };
   });
 
-  // A phone's sheet would otherwise cover the prescription that was opened from it.
-  const detail = useIsFocused() && selectedId && (
+  const detail = selectedId && (
     <OrderPane key={selectedId} id={selectedId} onClose={() => setSelectedId(undefined)} />
   );
   const emptyKey = `empty.${q ? 'search' : (stage ?? 'all')}`;
 
   return (
-    <AppFrame
-      title={partner.name}
-      subtitle={dotted(t('console'), partner.locality, partner.cityName)}
-    >
+    <PartnerFrame partner={partner}>
       <SplitView
         detail={detail}
-        hint={
-          <EmptyState icon="orders" tone="info" title={t('hint.title')} text={t('hint.text')} />
-        }
+        hint={{ icon: 'orders', title: t('hint.title'), text: t('hint.text') }}
       >
         <ListTools
           filter={{ label: t('show'), options: stages, value: stage, onChange: setStage }}
-          search={{ label: t('search'), value: search, onChange: setSearch }}
+          search={search}
         />
         <PagedTable
           query={query}
@@ -62,16 +53,14 @@ export const OrdersPage = () => {
           selectedId={selectedId}
           onSelect={({ id }) => setSelectedId(id)}
           empty={
-            <PageScroll>
-              <EmptyState
-                icon={q ? 'search' : 'queue'}
-                title={t(`${emptyKey}.title`)}
-                text={t(`${emptyKey}.text`)}
-              />
-            </PageScroll>
+            <EmptyState
+              icon={q ? 'search' : 'queue'}
+              title={t(`${emptyKey}.title`)}
+              text={t(`${emptyKey}.text`)}
+            />
           }
         />
       </SplitView>
-    </AppFrame>
+    </PartnerFrame>
   );
 };

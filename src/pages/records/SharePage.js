@@ -6,17 +6,18 @@ import { useDoctorsInfiniteQuery } from '../../api/doctors';
 import { useFamilyDoctorsQuery } from '../../api/shares';
 import { useAppLock } from '../../hooks/useAppLock';
 import { useRecord } from '../../hooks/useRecords';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearch } from '../../hooks/useSearch';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Card } from '../../widgets/Card';
 import { EmptyState } from '../../widgets/EmptyState';
 import { InitialsLeaf } from '../../widgets/Leaf';
-import { PagedList, useItems } from '../../widgets/PagedList';
+import { PagedList } from '../../widgets/PagedList';
 import { Row } from '../../widgets/Row';
 import { SearchField } from '../../widgets/SearchField';
 import { Text } from '../../widgets/Text';
+import { useItems } from '../../widgets/useItems';
 import { LockedPage } from './LockedPage';
 import { ShareSheet } from './ShareSheet';
 
@@ -26,9 +27,8 @@ export const SharePage = ({ navigation, route }) => {
   const format = useFormat();
   const lock = useAppLock(useIsFocused());
   const record = useRecord(route.params.recordId);
-  const [search, setSearch] = useState('');
+  const { search, q } = useSearch(t('search'));
   const [chosen, setChosen] = useState(null);
-  const q = useSettled(search.trim());
   const doctors = useDoctorsInfiniteQuery({ q });
   const { data: own = [] } = useFamilyDoctorsQuery();
   const hasOwn = q === '' && own.length > 0;
@@ -60,10 +60,7 @@ export const SharePage = ({ navigation, route }) => {
 
   if (lock.isLocked) return <LockedPage lock={lock} />;
   return (
-    <AppFrame
-      title={t('heading')}
-      toolbar={<SearchField label={t('search')} value={search} onChange={setSearch} />}
-    >
+    <AppFrame title={t('heading')} toolbar={<SearchField {...search} />}>
       <PagedList
         query={doctors}
         data={others}

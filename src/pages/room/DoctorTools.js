@@ -1,20 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePatientNotes } from '../../hooks/usePatientNotes';
 import { dotted } from '../../utilities/dotted';
-import { useItems } from '../../widgets/PagedList';
 import { PatientNotes } from '../../widgets/PatientNotes';
 import { Sheet } from '../../widgets/Sheet';
+import { useItems } from '../../widgets/useItems';
 import { RoomBar } from './RoomBar';
 
-/** The patient's notes, during a call. The sheet steps aside while a record is open over the room. */
+/** The patient's notes, during a call. */
 export const DoctorTools = ({ appointment }) => {
   const { t } = useTranslation('doctorConsole', { keyPrefix: 'notes' });
   const notes = usePatientNotes(appointment);
   const shares = useItems(notes.shares);
-  const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -28,7 +26,7 @@ export const DoctorTools = ({ appointment }) => {
         )}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && isFocused && (
+      {isOpen && (
         <Sheet isList title={t('title')} onClose={() => setIsOpen(false)}>
           <PatientNotes {...notes} />
         </Sheet>

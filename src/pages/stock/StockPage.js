@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStockInfiniteQuery } from '../../api/stock';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearch } from '../../hooks/useSearch';
 import { useUser } from '../../hooks/useUser';
 import { AppFrame } from '../../widgets/AppFrame';
 import { ChoiceBar } from '../../widgets/ChoiceBar';
@@ -16,10 +16,10 @@ import { StockTable } from './StockTable';
 export const StockPage = () => {
   const { t } = useTranslation('medicines');
   const { partner } = useUser();
-  const [text, setText] = useState('');
+  const { search, q } = useSearch(t('stock.search'));
   const [available, setAvailable] = useState();
   const [pricing, setPricing] = useState(null);
-  const query = useStockInfiniteQuery({ q: useSettled(text.trim()), available });
+  const query = useStockInfiniteQuery({ q, available });
   const Stock = useIsTablet() ? StockTable : StockList;
 
   const filters = [
@@ -32,7 +32,7 @@ export const StockPage = () => {
     <AppFrame
       title={t('stock.title')}
       subtitle={partner.name}
-      toolbar={<SearchField label={t('stock.search')} value={text} onChange={setText} />}
+      toolbar={<SearchField {...search} />}
     >
       <Stock
         query={query}

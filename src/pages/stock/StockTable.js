@@ -7,7 +7,7 @@ import { formatRupees } from '../../localization/formatRupees';
 import { Inline, Stack } from '../../widgets/Layout';
 import { MedicineName, contentsOf } from '../../widgets/MedicineName';
 import { OfferSwitch } from '../../widgets/OfferSwitch';
-import { PagedTable } from '../../widgets/PagedList';
+import { PagedTable } from '../../widgets/PagedTable';
 import { Meta } from '../../widgets/Text';
 import { MrpButton } from './MrpButton';
 import { StockSwitch } from './StockSwitch';

@@ -8,10 +8,10 @@ import { useFormat } from '../../localization/useFormat';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
 import { InitialsLeaf, Leaf } from '../../widgets/Leaf';
-import { useItems } from '../../widgets/PagedList';
 import { Row } from '../../widgets/Row';
 import { StatusTag } from '../../widgets/StatusTag';
 import { Text } from '../../widgets/Text';
+import { useItems } from '../../widgets/useItems';
 
 const AT_A_TIME = 3;
 

@@ -11,8 +11,9 @@ import { Chip, SideScroll } from '../../widgets/Chip';
 import { DoctorCard } from '../../widgets/DoctorCard';
 import { EmergencyNote } from '../../widgets/EmergencyNote';
 import { EmptyState } from '../../widgets/EmptyState';
-import { PagedList, useItems } from '../../widgets/PagedList';
+import { PagedList } from '../../widgets/PagedList';
 import { Text } from '../../widgets/Text';
+import { useItems } from '../../widgets/useItems';
 import { ConsultNow } from './ConsultNow';
 import { UnpaidHold } from './UnpaidHold';
 

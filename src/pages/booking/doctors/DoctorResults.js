@@ -7,8 +7,9 @@ import { Button } from '../../../widgets/Button';
 import { cardStyles } from '../../../widgets/Card';
 import { ChoiceBar } from '../../../widgets/ChoiceBar';
 import { Inline, Stack } from '../../../widgets/Layout';
-import { PagedList, useItems } from '../../../widgets/PagedList';
+import { PagedList } from '../../../widgets/PagedList';
 import { Meta, Text } from '../../../widgets/Text';
+import { useItems } from '../../../widgets/useItems';
 
 const placesOf = (doctors = []) => {
   const partners = doctors.flatMap(({ partner }) => partner ?? []);

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLabTestsInfiniteQuery } from '../../../api/labTests';
 import { useCityChoice } from '../../../hooks/useCityChoice';
-import { useSettled } from '../../../hooks/useSettled';
+import { useSearch } from '../../../hooks/useSearch';
 import { formatRupees } from '../../../localization/formatRupees';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
@@ -36,8 +35,8 @@ export const LabTestsPage = ({ navigation, route }) => {
   const { t } = useTranslation('booking', { keyPrefix: 'labs' });
   const cityChoice = useCityChoice();
   const { cityId } = cityChoice;
-  const [text, setText] = useState('');
-  const query = useLabTestsInfiniteQuery({ q: useSettled(text.trim()), cityId }, { skip: !cityId });
+  const { search, q } = useSearch(t('search'));
+  const query = useLabTestsInfiniteQuery({ q, cityId }, { skip: !cityId });
 
   if (!cityId) return <CityPage title={t('title')} choice={cityChoice} />;
 
@@ -55,7 +54,7 @@ export const LabTestsPage = ({ navigation, route }) => {
   const toolbar = (
     <>
       <LabSteps step="test" />
-      <SearchField label={t('search')} value={text} onChange={setText} />
+      <SearchField {...search} />
     </>
   );
 

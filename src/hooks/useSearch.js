@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useSettled } from '../../hooks/useSettled';
+import { useSettled } from './useSettled';
 
 /** The props of a SearchField, and the `q` to ask the server for. */
 export const useSearch = label => {

@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+
+import { shownData } from './Loaded';
+
+/** The items of an infinite query, or undefined until its first page is there. */
+export const useItems = query => {
+  const data = shownData(query);
+  return useMemo(() => data?.pages.flatMap(page => page.items), [data]);
+};

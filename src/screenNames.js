@@ -57,7 +57,7 @@ export const SCREENS = {
   deskBookings: 'DeskBookings',
   deskSchedules: 'DeskSchedules',
   deskPrices: 'DeskPrices',
-  schedule: 'Schedule', // { ownerType, ownerId, name }
+  schedule: 'Schedule', // { ownerId, name }
   weeklyHours: 'WeeklyHours',
   conciergeTasks: 'ConciergeTasks',
   conciergeQueue: 'ConciergeQueue',

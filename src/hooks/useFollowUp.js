@@ -8,8 +8,8 @@ const OFFER_SCREENS = {
   medicine: SCREENS.medicines,
 };
 
-/** The `onPick` of `FollowUpOffers`: each opens already set for the appointment's member. */
-export const useFollowUp = appointment => {
+/** The `onPick` of `FollowUpOffers`: each opens already set for this member. */
+export const useFollowUp = memberId => {
   const navigation = useNavigation();
-  return offer => navigation.navigate(OFFER_SCREENS[offer], { memberId: appointment.memberId });
+  return offer => navigation.navigate(OFFER_SCREENS[offer], { memberId });
 };

@@ -20,7 +20,7 @@ import { Summary } from './Summary';
 
 const Details = ({ appointment, now }) => {
   const { t } = useTranslation('appointments');
-  const followUp = useFollowUp(appointment);
+  const followUp = useFollowUp(appointment.memberId);
   const { kind, status, labTest, refunds, documents, tasks } = appointment;
   const isAhead = isUpcoming(appointment, now);
   const mayBeOver = status === 'completed' || (isOpen(appointment) && !isAhead);

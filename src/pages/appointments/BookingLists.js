@@ -16,7 +16,7 @@ import { PagedList } from '../../widgets/PagedList';
 
 const Nothing = ({ list, icon, offers, memberId }) => {
   const { t } = useTranslation('appointments');
-  const open = useFollowUp({ memberId });
+  const open = useFollowUp(memberId);
   return (
     <EmptyState icon={icon} title={t(`lists.${list}.none`)} text={t(`lists.${list}.hint`)}>
       {offers.map((offer, index) => (

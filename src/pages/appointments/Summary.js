@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { isOpen } from '../../../rules/appointments';
 import { SECOND } from '../../../rules/time';
 import { colors } from '../../globalStyles';
-import { useDial } from '../../hooks/useDial';
-import { useDirections } from '../../hooks/useDirections';
 import { useNow } from '../../hooks/useNow';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { AppointmentStatus } from '../../widgets/AppointmentStatus';
@@ -37,8 +36,7 @@ const CallActions = ({ appointment }) => {
 
 const PlaceActions = ({ place }) => {
   const { t } = useTranslation('appointments');
-  const showTheWay = useDirections();
-  const dial = useDial();
+  const { dial, showTheWay } = useOtherApps();
   return (
     <Inline>
       <Button grow icon="directions" label={t('directions')} onPress={() => showTheWay(place)} />

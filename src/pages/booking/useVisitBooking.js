@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useBookAppointmentMutation } from '../../api/appointments';
+import { useOpenOverTabs } from '../../hooks/useOpenOverTabs';
 import { SCREENS } from '../../screenNames';
 import { selectCityId } from '../../selectors/session';
 import { useSlotSubmit } from './slots/useSlotSubmit';
@@ -13,6 +14,7 @@ import { useSlotSubmit } from './slots/useSlotSubmit';
  */
 export const useVisitBooking = ({ choice, patient, terms, searchScreen }) => {
   const navigation = useNavigation();
+  const openOverTabs = useOpenOverTabs();
   const memberId = patient.member?.id;
   const cityId = useSelector(selectCityId);
   const [firstCityId] = useState(cityId);
@@ -26,10 +28,7 @@ export const useVisitBooking = ({ choice, patient, terms, searchScreen }) => {
 
   const booking = useSlotSubmit(useBookAppointmentMutation(), choice, {
     fields: { memberId, ...terms },
-    onDone: known => {
-      const page = { name: SCREENS.appointment, params: { appointmentId: known.id, known } };
-      navigation.reset({ index: 1, routes: [navigation.getState().routes[0], page] });
-    },
+    onDone: known => openOverTabs(SCREENS.appointment, { appointmentId: known.id, known }),
   });
 
   return { ...booking, labelKey: 'book.label', prepare: patient.introduce };

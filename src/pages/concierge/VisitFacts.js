@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDial } from '../../hooks/useDial';
-import { useDirections } from '../../hooks/useDirections';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { addressOf } from '../../utilities/addressOf';
@@ -16,8 +15,7 @@ import { TwoLines } from '../../widgets/TwoLines';
 export const VisitFacts = ({ visit, now }) => {
   const { t } = useTranslation('concierge');
   const format = useFormat();
-  const dial = useDial();
-  const showTheWay = useDirections();
+  const { dial, showTheWay } = useOtherApps();
   const { partner, patientPhone, contactName, contactPhone } = visit;
   const phone = patientPhone ?? contactPhone;
 

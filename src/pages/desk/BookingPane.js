@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../rules/appointments';
 import { takesDocuments } from '../../../rules/records';
 import { useAppointment } from '../../hooks/useAppointment';
-import { useDial } from '../../hooks/useDial';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { usePatientName } from '../../hooks/usePatientName';
 import { useVisitMoves } from '../../hooks/useVisitMoves';
 import { SCREENS } from '../../screenNames';
@@ -21,7 +21,7 @@ import { BookingHistory } from './BookingHistory';
 export const BookingPane = ({ known, onClose }) => {
   const { t } = useTranslation('desk');
   const { navigate } = useNavigation();
-  const dial = useDial();
+  const { dial } = useOtherApps();
   const nameOf = usePatientName();
   const booking = useAppointment(known.id, known).data;
   const moves = useVisitMoves(booking);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOperatorQuery } from '../../api/operator';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { useFormat } from '../../localization/useFormat';
-import { useServices } from '../../services/ServicesContext';
 import { Card } from '../../widgets/Card';
 import { Loaded } from '../../widgets/Loaded';
 import { Row } from '../../widgets/Row';
@@ -12,8 +12,7 @@ import { Meta } from '../../widgets/Text';
 export const Contacts = () => {
   const { t } = useTranslation('legal', { keyPrefix: 'support' });
   const format = useFormat();
-  const { device } = useServices();
-  const opening = (scheme, address) => address && (() => device.openLink(`${scheme}:${address}`));
+  const { dial, writeTo } = useOtherApps();
 
   return (
     <Loaded query={useOperatorQuery()}>
@@ -25,7 +24,7 @@ export const Contacts = () => {
               icon="call"
               title={t('call')}
               subtitle={format.phone(supportPhone)}
-              onPress={opening('tel', supportPhone)}
+              onPress={() => dial(supportPhone)}
             />
           )}
           {supportEmail && (
@@ -33,7 +32,7 @@ export const Contacts = () => {
               icon="email"
               title={t('write')}
               subtitle={supportEmail}
-              onPress={opening('mailto', supportEmail)}
+              onPress={() => writeTo(supportEmail)}
             />
           )}
           {(grievanceOfficer || grievanceEmail) && (
@@ -41,7 +40,7 @@ export const Contacts = () => {
               icon="shield"
               title={t('grievance')}
               subtitle={grievanceOfficer}
-              onPress={opening('mailto', grievanceEmail)}
+              onPress={grievanceEmail && (() => writeTo(grievanceEmail))}
             >
               <Meta>{grievanceEmail}</Meta>
             </Row>

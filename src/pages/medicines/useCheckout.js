@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { needsPrescription } from '../../../rules/medicines';
 import { api } from '../../api/api';
 import { usePlaceOrderMutation } from '../../api/orders';
+import { useOpenOverTabs } from '../../hooks/useOpenOverTabs';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { usePatientChoice } from '../../hooks/usePatientChoice';
 import { useRecordChoice } from '../../hooks/useRecordChoice';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -11,7 +12,6 @@ import { useWalletChoice } from '../../hooks/useWalletChoice';
 import { choiceMade, linesOrdered } from '../../reducers/cart';
 import { SCREENS } from '../../screenNames';
 import { selectCart } from '../../selectors/cart';
-import { useServices } from '../../services/ServicesContext';
 import { useAddressChoice } from './useAddressChoice';
 import { usePricedCart } from './usePricedCart';
 
@@ -36,8 +36,8 @@ const usePrescription = (memberId, items = []) => {
 /** Everything that an order needs, and `pay()`, which places it at the total on screen and no other. */
 export const useCheckout = () => {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const { device } = useServices();
+  const openOverTabs = useOpenOverTabs();
+  const { openPayPage } = useOtherApps();
   const priced = usePricedCart();
   const { quote } = priced;
   const patient = usePatientChoice({
@@ -46,17 +46,13 @@ export const useCheckout = () => {
   });
   const address = useAddressChoice(priced.prices?.pharmacies);
   const prescription = usePrescription(patient.member?.id, quote?.items ?? priced.lines);
-  const wallet = useWalletChoice(quote?.totalPaise ?? 0);
+  const wallet = useWalletChoice(quote?.totalPaise);
   const { submit, problem } = useSubmit(usePlaceOrderMutation());
 
   const showOrder = ({ id, payUrl }) => {
-    const [tabs] = navigation.getState().routes;
-    navigation.reset({
-      index: 1,
-      routes: [tabs, { name: SCREENS.order, params: { orderId: id } }],
-    });
+    openOverTabs(SCREENS.order, { orderId: id });
     dispatch(linesOrdered(quote.items));
-    if (payUrl) device.openLink(payUrl);
+    if (payUrl) openPayPage(payUrl);
   };
 
   const pay = async () => {

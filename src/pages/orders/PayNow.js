@@ -4,24 +4,18 @@ import { processorShare } from '../../../rules/payments';
 import { MINUTE, msUntil, SECOND } from '../../../rules/time';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { formatRupees } from '../../localization/formatRupees';
-import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../widgets/Button';
 import { Meta } from '../../widgets/Text';
-import { useToast } from '../../widgets/Toast';
 
 /** The footer of an unpaid order: the time that is left, and the way back to its payment page. */
 export const PayNow = ({ order }) => {
   const { t } = useTranslation('orders');
-  const toast = useToast();
   const isOnline = useIsOnline();
-  const { device } = useServices();
+  const { openPayPage } = useOtherApps();
   const minutes = Math.ceil(msUntil(order.payBy, useNow(SECOND)) / MINUTE);
   const hindrance = (minutes <= 0 && t('payLapsed')) || (!order.payUrl && t('noLink'));
-
-  const pay = async () => {
-    if (!(await device.openLink(order.payUrl))) toast(t('notOpened'));
-  };
 
   return (
     <>
@@ -31,7 +25,7 @@ export const PayNow = ({ order }) => {
         icon="lock"
         label={t('payNow', { amount: formatRupees(processorShare(order)) })}
         disabled={!isOnline || Boolean(hindrance)}
-        onPress={pay}
+        onPress={() => openPayPage(order.payUrl)}
       />
     </>
   );

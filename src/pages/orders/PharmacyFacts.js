@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDial } from '../../hooks/useDial';
 import { useNow } from '../../hooks/useNow';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { useFormat } from '../../localization/useFormat';
 import { CallRow } from '../../widgets/CallRow';
 import { Card } from '../../widgets/Card';
@@ -13,7 +13,7 @@ export const PharmacyFacts = ({ order: { partner, member, address } }) => {
   const { t } = useTranslation('orders');
   const format = useFormat();
   const now = useNow();
-  const dial = useDial();
+  const { dial } = useOtherApps();
 
   return (
     <Card isList title={partner.name}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDial } from '../../hooks/useDial';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { useFormat } from '../../localization/useFormat';
 import { CallRow } from '../../widgets/CallRow';
 import { Facts } from '../../widgets/Facts';
@@ -10,7 +10,7 @@ import { Stack } from '../../widgets/Layout';
 export const CustomerFacts = ({ order: { member, contact, address }, now }) => {
   const { t } = useTranslation('pharmacy');
   const format = useFormat();
-  const dial = useDial();
+  const { dial } = useOtherApps();
   const patient = member?.name ? format.nameAgeAndSex(member, now) : t('unnamed');
   const callable = [contact, member?.phone !== contact?.phone && member].filter(
     person => person?.phone

@@ -14,7 +14,7 @@ export const AfterCall = ({ appointment, isDoctor, seconds, onRejoin }) => {
   const { t } = useTranslation('teleconsult');
   const format = useFormat();
   const navigation = useNavigation();
-  const followUp = useFollowUp(appointment);
+  const followUp = useFollowUp(appointment.memberId);
   const appointmentId = appointment.id;
   const hasTalked = seconds > 0;
   const wrapsUp = isDoctor && hasTalked;

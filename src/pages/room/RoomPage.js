@@ -19,7 +19,7 @@ import { LiveCall } from './LiveCall';
 export const RoomPage = ({ route }) => {
   const { t } = useTranslation('teleconsult');
   const now = useNow();
-  const isDoctor = useUser()?.role === 'doctor';
+  const isDoctor = useUser().role === 'doctor';
   const { appointmentId, known } = route.params;
   const query = useAppointment(appointmentId, known);
   const appointment = shownData(query);

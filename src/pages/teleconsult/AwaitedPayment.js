@@ -4,10 +4,10 @@ import { msUntil, SECOND } from '../../../rules/time';
 import { useGiveUpHoldMutation } from '../../api/teleconsults';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { useSubmit } from '../../hooks/useSubmit';
 import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
-import { useServices } from '../../services/ServicesContext';
 import { dotted } from '../../utilities/dotted';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
@@ -20,7 +20,7 @@ import { Row } from '../../widgets/Row';
 export const AwaitedPayment = ({ hold }) => {
   const { t } = useTranslation('teleconsult');
   const format = useFormat();
-  const { device } = useServices();
+  const { openPayPage } = useOtherApps();
   const isOnline = useIsOnline();
   const now = useNow(SECOND);
   const givingUp = useSubmit(useGiveUpHoldMutation());
@@ -50,7 +50,7 @@ export const AwaitedPayment = ({ hold }) => {
         icon="lock"
         label={t('checkout.pay', { amount: formatRupees(pricePaise - walletPaise) })}
         disabled={!isOnline || !payUrl || secondsLeft === 0}
-        onPress={() => device.openLink(payUrl)}
+        onPress={() => openPayPage(payUrl)}
       />
       <Button
         kind="quiet"

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SECOND } from '../../../rules/time';
 import { useHoldQuery } from '../../api/teleconsults';
+import { useOpenOverTabs } from '../../hooks/useOpenOverTabs';
 import { usePolling } from '../../hooks/usePolling';
 import { SCREENS } from '../../screenNames';
+import { withKnown } from '../../utilities/withKnown';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
@@ -13,21 +15,19 @@ import { PageScroll } from '../../widgets/PageScroll';
 import { RefundProgress } from '../../widgets/RefundProgress';
 import { AwaitedPayment } from './AwaitedPayment';
 
-const openOverHome = (navigation, name, params) =>
-  navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name, params }] });
-
 /** Follows the hold that it is given as `known`, and makes way for the appointment once it is paid. */
-export const HoldPage = ({ navigation, route }) => {
+export const HoldPage = ({ route }) => {
   const { t } = useTranslation('teleconsult', { keyPrefix: 'hold' });
+  const openOverTabs = useOpenOverTabs();
   const { known } = route.params;
-  const query = useHoldQuery(known.id, usePolling(3 * SECOND));
-  const hold = query.currentData ?? known;
+  const query = withKnown(useHoldQuery(known.id, usePolling(3 * SECOND)), known);
+  const hold = query.data;
   const { status, appointmentId, memberId, paymentId, refunds } = hold;
   const cause = paymentId ? 'late' : 'unpaid';
 
   useEffect(() => {
-    if (appointmentId) openOverHome(navigation, SCREENS.appointment, { appointmentId });
-  }, [navigation, appointmentId]);
+    if (appointmentId) openOverTabs(SCREENS.appointment, { appointmentId });
+  }, [openOverTabs, appointmentId]);
 
   return (
     <AppFrame title={t('title')}>
@@ -45,7 +45,7 @@ export const HoldPage = ({ navigation, route }) => {
             <Button
               kind="filled"
               label={t('bookAgain')}
-              onPress={() => openOverHome(navigation, SCREENS.teleconsult, { memberId })}
+              onPress={() => openOverTabs(SCREENS.teleconsult, { memberId })}
             />
           </EmptyState>
         )}

@@ -4,16 +4,16 @@ import { useState } from 'react';
 import { TELE_MODES } from '../../../rules/teleconsults';
 import { usePlaceHoldMutation } from '../../api/teleconsults';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useOtherApps } from '../../hooks/useOtherApps';
 import { usePatientChoice } from '../../hooks/usePatientChoice';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useWalletChoice } from '../../hooks/useWalletChoice';
 import { SCREENS } from '../../screenNames';
-import { useServices } from '../../services/ServicesContext';
 
 /** The choices of a teleconsult's checkout, and `pay()`, which holds the slot and opens its payment. */
 export const useCallCheckout = ({ doctorId, slot, mode: firstMode, memberId }, pricePaise) => {
   const { navigate } = useNavigation();
-  const { device } = useServices();
+  const { openPayPage } = useOtherApps();
   const patient = usePatientChoice({ memberId, offersCity: false });
   const wallet = useWalletChoice(pricePaise);
   const { submit, problem } = useSubmit(usePlaceHoldMutation());
@@ -42,7 +42,7 @@ export const useCallCheckout = ({ doctorId, slot, mode: firstMode, memberId }, p
     if (!hold) return;
     setIsHeld(true);
     navigate(SCREENS.teleconsultPayment, { known: hold });
-    if (hold.payUrl) await device.openLink(hold.payUrl);
+    if (hold.payUrl) await openPayPage(hold.payUrl);
   };
 
   return {

@@ -3,10 +3,11 @@ import { useRef } from 'react';
 import { randomKey } from '../utilities/randomKey';
 
 /**
- * Wraps a mutation hook's result. `submit(fields)` gives `{ data }` or `{ error }`. Sending the same
- * fields again keeps their idempotency key until the server has answered, so a retry has one effect.
+ * Wraps a mutation hook's result. `submit(fields)` gives `{ data }` or `{ error }`, and a success also
+ * goes to `onDone(data)`. Sending the same fields again keeps their idempotency key until the server
+ * has answered, so a retry has one effect.
  */
-export const useSubmit = ([trigger, { error, isLoading, reset }]) => {
+export const useSubmit = ([trigger, { error, isLoading, reset }], onDone) => {
   const attempt = useRef(null);
 
   const submit = async (fields = {}) => {
@@ -15,6 +16,7 @@ export const useSubmit = ([trigger, { error, isLoading, reset }]) => {
 
     const result = await trigger({ ...fields, idempotencyKey: attempt.current.key });
     if (!result.error || result.error.status < 500) attempt.current = null;
+    if (!result.error) await onDone?.(result.data);
     return result;
   };
 

@@ -16,7 +16,7 @@ import { Meta } from '../../widgets/Text';
 
 const CancelSheet = ({ appointment: { id, kind, pricePaise }, onClose }) => {
   const { t } = useTranslation('appointments', { keyPrefix: 'change' });
-  const { submit, problem } = useSubmit(useMoveAppointmentMutation());
+  const { submit, problem } = useSubmit(useMoveAppointmentMutation(), onClose);
 
   return (
     <ConfirmSheet

@@ -16,7 +16,7 @@ const feesOf = ({ fee, teleFee }) => ({
 
 export const FeeSheet = ({ doctor, onClose }) => {
   const { t } = useTranslation('desk');
-  const { submit, problem } = useSubmit(useSetFeesMutation());
+  const { submit, problem } = useSubmit(useSetFeesMutation(), onClose);
   const stored = { fee: asTyped(doctor.feePaise), teleFee: asTyped(doctor.teleFeePaise || null) };
   const form = useForm(stored, values => {
     const { feePaise, teleFeePaise } = feesOf(values);
@@ -27,10 +27,7 @@ export const FeeSheet = ({ doctor, onClose }) => {
     };
   });
 
-  const save = async values => {
-    const { error } = await submit({ id: doctor.id, ...feesOf(values) });
-    if (!error) onClose();
-  };
+  const save = values => submit({ id: doctor.id, ...feesOf(values) });
 
   return (
     <FormSheet title={doctor.name} form={form} problem={problem} onSave={save} onClose={onClose}>

@@ -32,19 +32,17 @@ const priceOf = ({ mrp, discount, ...switches }) => ({
 export const LabPriceSheet = ({ test, onClose }) => {
   const { t } = useTranslation('desk');
   const toast = useToast();
-  const { submit, problem } = useSubmit(useSetLabPriceMutation());
+  const { submit, problem } = useSubmit(useSetLabPriceMutation(), () => {
+    toast(t('prices.saved', { name: test.name }));
+    onClose();
+  });
   const form = useForm(valuesOf(test), ({ mrp, discount }) => ({
     mrp: !readPrice(mrp) && t('badAmount', PRICE_LIMITS),
     discount: readDiscount(discount) === null && t('prices.badDiscount', PRICE_LIMITS),
   }));
   const price = priceOf(form.values);
 
-  const save = async () => {
-    const { error } = await submit({ id: test.id, ...price });
-    if (error) return;
-    toast(t('prices.saved', { name: test.name }));
-    onClose();
-  };
+  const save = () => submit({ id: test.id, ...price });
 
   const outcome = price.mrpPaise > 0 && price.discountPct !== null && (
     <Strip title={t('prices.patientPays')}>

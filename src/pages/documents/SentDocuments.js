@@ -15,7 +15,7 @@ import { Row } from '../../widgets/Row';
 
 const WithdrawSheet = ({ record: { id, title }, onClose }) => {
   const { t } = useTranslation('records', { keyPrefix: 'attach' });
-  const { submit, problem } = useSubmit(useWithdrawDocumentMutation());
+  const { submit, problem } = useSubmit(useWithdrawDocumentMutation(), onClose);
   return (
     <ConfirmSheet
       isDestructive
@@ -23,7 +23,7 @@ const WithdrawSheet = ({ record: { id, title }, onClose }) => {
       text={t('withdrawText', { title })}
       confirmLabel={t('withdraw')}
       problem={problem}
-      onConfirm={async () => (await submit({ id })).data && onClose()}
+      onConfirm={() => submit({ id })}
       onClose={onClose}
     />
   );

@@ -18,9 +18,8 @@ export const AddressForm = ({ address, onSaved, onClose }) => {
   const { t } = useTranslation('medicines', { keyPrefix: 'addresses' });
   const format = useFormat();
   const { cityId, city } = useCityChoice();
-  const adding = useSubmit(useAddAddressMutation());
-  const editing = useSubmit(useEditAddressMutation());
-  const { submit, problem } = address ? editing : adding;
+  const [adding, editing] = [useAddAddressMutation(), useEditAddressMutation()];
+  const { submit, problem } = useSubmit(address ? editing : adding, onSaved);
 
   const form = useForm(
     { line: '', pinCode: '', ...address, label: address?.label ?? '' },
@@ -30,10 +29,7 @@ export const AddressForm = ({ address, onSaved, onClose }) => {
     })
   );
 
-  const save = async values => {
-    const { data } = await submit({ cityId, ...values, label: values.label.trim() || null });
-    if (data) await onSaved(data);
-  };
+  const save = values => submit({ cityId, ...values, label: values.label.trim() || null });
 
   return (
     <FormSheet

@@ -21,7 +21,7 @@ import { AddressForm } from './AddressForm';
 
 const DeleteSheet = ({ address, onClose }) => {
   const { t } = useTranslation('medicines');
-  const { submit, problem } = useSubmit(useDeleteAddressMutation());
+  const { submit, problem } = useSubmit(useDeleteAddressMutation(), onClose);
   return (
     <ConfirmSheet
       isDestructive
@@ -29,7 +29,7 @@ const DeleteSheet = ({ address, onClose }) => {
       text={addressText(address)}
       confirmLabel={t('common:delete')}
       problem={problem}
-      onConfirm={async () => (await submit({ id: address.id })).data && onClose()}
+      onConfirm={() => submit({ id: address.id })}
       onClose={onClose}
     />
   );

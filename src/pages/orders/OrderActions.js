@@ -16,11 +16,7 @@ import { Meta } from '../../widgets/Text';
 
 const CancelSheet = ({ order: { id, totalPaise }, onClose }) => {
   const { t } = useTranslation('orders', { keyPrefix: 'cancel' });
-  const { submit, problem } = useSubmit(useMoveOrderMutation());
-  const cancel = async () => {
-    const { error } = await submit({ id, status: 'cancelled' });
-    if (!error) onClose();
-  };
+  const { submit, problem } = useSubmit(useMoveOrderMutation(), onClose);
 
   return (
     <ConfirmSheet
@@ -30,7 +26,7 @@ const CancelSheet = ({ order: { id, totalPaise }, onClose }) => {
       confirmLabel={t('action')}
       cancelLabel={t('keep')}
       problem={problem}
-      onConfirm={cancel}
+      onConfirm={() => submit({ id, status: 'cancelled' })}
       onClose={onClose}
     />
   );

@@ -28,18 +28,16 @@ const MemberDeletion = ({ member: { id, name }, onDeleted }) => {
   const { t } = useTranslation('members');
   const toast = useToast();
   const { data: records } = useRecords();
-  const { submit, problem, clear } = useSubmit(useDeleteMemberMutation());
   const [isAsking, setIsAsking] = useState(false);
+  const { submit, problem, clear } = useSubmit(useDeleteMemberMutation(), () => {
+    setIsAsking(false);
+    toast(t('deleted', { name }));
+    onDeleted();
+  });
 
   const close = () => {
     setIsAsking(false);
     clear();
-  };
-  const remove = async () => {
-    if ((await submit({ id })).error) return;
-    close();
-    toast(t('deleted', { name }));
-    onDeleted();
   };
 
   return (
@@ -56,7 +54,7 @@ const MemberDeletion = ({ member: { id, name }, onDeleted }) => {
           }
           confirmLabel={t('common:delete')}
           problem={problem}
-          onConfirm={remove}
+          onConfirm={() => submit({ id })}
           onClose={close}
         />
       )}
@@ -72,9 +70,9 @@ export const MemberPage = ({ route }) => {
   const form = useMemberForm(member);
   const guard = useLeaveGuard(form.isDirty);
   const [adding, editing] = [useAddMemberMutation(), useEditMemberMutation()];
-  const { submit, problem } = useSubmit(id ? editing : adding);
+  const { submit, problem } = useSubmit(id ? editing : adding, guard.leave);
 
-  const save = async values => (await submit({ id, ...memberFrom(values) })).data && guard.leave();
+  const save = values => submit({ id, ...memberFrom(values) });
   const footer = (
     <>
       <ProblemCard problem={problem} />

@@ -24,12 +24,12 @@ export const useRecordForm = ({ title = '', memberId, type, date } = {}) => {
 
 export const EditSheet = ({ record, form, onClose }) => {
   const { t } = useTranslation('records');
-  const { submit, problem } = useSubmit(useEditRecordMutation());
   const close = () => {
     form.reset();
     onClose();
   };
-  const save = async fields => (await submit({ id: record.id, ...fields })).data && close();
+  const { submit, problem } = useSubmit(useEditRecordMutation(), close);
+  const save = fields => submit({ id: record.id, ...fields });
 
   return (
     <FormSheet title={t('record.edit')} form={form} problem={problem} onSave={save} onClose={close}>
@@ -42,13 +42,10 @@ export const EditSheet = ({ record, form, onClose }) => {
 export const DeleteSheet = ({ record: { id, title }, onDeleted, onClose }) => {
   const { t } = useTranslation('records');
   const toast = useToast();
-  const { submit, problem } = useSubmit(useDeleteRecordMutation());
-
-  const remove = async () => {
-    if ((await submit({ id })).error) return;
+  const { submit, problem } = useSubmit(useDeleteRecordMutation(), () => {
     toast(t('record.deleted'));
     onDeleted();
-  };
+  });
 
   return (
     <ConfirmSheet
@@ -57,7 +54,7 @@ export const DeleteSheet = ({ record: { id, title }, onDeleted, onClose }) => {
       text={t('record.deleteText', { title })}
       confirmLabel={t('common:delete')}
       problem={problem}
-      onConfirm={remove}
+      onConfirm={() => submit({ id })}
       onClose={onClose}
     />
   );

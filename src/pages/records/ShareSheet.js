@@ -17,16 +17,13 @@ export const ShareSheet = ({ record, doctor: { id: doctorId, name }, onShared, o
   const { t } = useTranslation('records', { keyPrefix: 'share' });
   const format = useFormat();
   const toast = useToast();
-  const { submit, problem } = useSubmit(useShareRecordMutation());
-  const [days, setDays] = useState(SHARE_DAYS.usual);
-  const date = format.date(after(useNow(), days * DAY));
-
-  const share = async () => {
-    if ((await submit({ recordId: record.id, doctorId, days })).error) return;
+  const { submit, problem } = useSubmit(useShareRecordMutation(), () => {
     toast(t('done', { name }));
     onClose();
     onShared();
-  };
+  });
+  const [days, setDays] = useState(SHARE_DAYS.usual);
+  const date = format.date(after(useNow(), days * DAY));
 
   return (
     <ConfirmSheet
@@ -34,7 +31,7 @@ export const ShareSheet = ({ record, doctor: { id: doctorId, name }, onShared, o
       text={t('confirmText', { title: record.title, date })}
       confirmLabel={t('heading')}
       problem={problem}
-      onConfirm={share}
+      onConfirm={() => submit({ recordId: record.id, doctorId, days })}
       onClose={onClose}
     >
       <ChoiceField

@@ -14,7 +14,6 @@ import { minuteOf, readMinutes, USUAL_MINUTES } from './slotForm';
 export const AddSlotSheet = ({ schedule, date, now, onAdded, onClose }) => {
   const { t } = useTranslation('schedule');
   const { ownerType, ownerId, modes, hours } = schedule;
-  const { submit, problem } = useSubmit(useAddSlotMutation());
   const form = useForm(
     { day: date, clock: '', mode: modes[0], minutes: String(hours[0]?.minutes ?? USUAL_MINUTES) },
     ({ clock, minutes }) => ({
@@ -23,18 +22,14 @@ export const AddSlotSheet = ({ schedule, date, now, onAdded, onClose }) => {
     })
   );
 
-  const save = async ({ day, clock, mode, minutes }) => {
-    const start = indiaInstant(day, minuteOf(clock)).toISOString();
-    const { error } = await submit({
-      ownerType,
-      ownerId,
-      start,
-      mode,
-      minutes: readMinutes(minutes),
-    });
-    if (error) return;
-    onAdded(day);
+  const { submit, problem } = useSubmit(useAddSlotMutation(), () => {
+    onAdded(form.values.day);
     onClose();
+  });
+
+  const save = ({ day, clock, mode, minutes }) => {
+    const start = indiaInstant(day, minuteOf(clock)).toISOString();
+    return submit({ ownerType, ownerId, start, mode, minutes: readMinutes(minutes) });
   };
 
   return (

@@ -13,10 +13,9 @@ import { Sheet } from '../../widgets/Sheet';
 export const TimeSheet = ({ time, onClose }) => {
   const { t } = useTranslation('schedule');
   const format = useFormat();
-  const block = useSubmit(useBlockTimeMutation());
-  const remove = useSubmit(useRemoveSlotMutation());
+  const block = useSubmit(useBlockTimeMutation(), onClose);
+  const remove = useSubmit(useRemoveSlotMutation(), onClose);
   const { id, start, endsAt, mode, seats, taken, blocked, removable, patientNames } = time;
-  const closeIfDone = ({ error }) => !error && onClose();
 
   const footer = (
     <>
@@ -26,14 +25,14 @@ export const TimeSheet = ({ time, onClose }) => {
           kind="quiet"
           icon="delete"
           label={t('time.remove')}
-          onPress={() => remove.submit({ id }).then(closeIfDone)}
+          onPress={() => remove.submit({ id })}
         />
       )}
       <Button
         kind="filled"
         icon={blocked ? 'check' : 'block'}
         label={t(blocked ? 'time.reopen' : 'time.block')}
-        onPress={() => block.submit({ id, blocked: !blocked }).then(closeIfDone)}
+        onPress={() => block.submit({ id, blocked: !blocked })}
       />
     </>
   );

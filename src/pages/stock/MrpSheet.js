@@ -13,7 +13,7 @@ import { useForm } from '../../widgets/useForm';
 /** Sets the price printed on this pharmacy's packs. Pricing a medicine does not put it on sale. */
 export const MrpSheet = ({ row, onClose }) => {
   const { t } = useTranslation('medicines', { keyPrefix: 'stock' });
-  const { submit, problem } = useSubmit(useChangeStockMutation());
+  const { submit, problem } = useSubmit(useChangeStockMutation(), onClose);
   const { medicineId, listed, mrpPaise, catalogueMrpPaise } = row;
   const form = useForm(
     { mrp: mrpPaise === catalogueMrpPaise ? '' : (mrpPaise / 100).toFixed(2) },
@@ -22,14 +22,12 @@ export const MrpSheet = ({ row, onClose }) => {
     })
   );
 
-  const save = async ({ mrp }) => {
-    const { data } = await submit({
+  const save = ({ mrp }) =>
+    submit({
       medicineId,
       mrpPaise: readPrice(mrp),
       ...(!listed && { available: false }),
     });
-    if (data) onClose();
-  };
 
   return (
     <FormSheet title={row.name} form={form} problem={problem} onSave={save} onClose={onClose}>

@@ -21,7 +21,7 @@ const YEARLESS_SPAN = 180 * DAY;
 const NEARBY_DAYS = { yesterday: -1, today: 0, tomorrow: 1 };
 
 /** Values in a language's words. Every `when` is an instant or a plain date, shown in India time. */
-export const formattersFor = (i18n, language = i18n.language) => {
+export const formattersFor = (i18n, language) => {
   const t = i18n.getFixedT(language, 'common');
   // Not date-fns's time zones, which lean on an Intl that is slow on Hermes.
   const options = { in: utc, locale: LOCALES[language] };

@@ -57,6 +57,8 @@ export const RecordList = ({ query, members, filter, onOpen }) => {
       {...scrollBehaviour}
       data={records}
       windowSize={5}
+      // Small batches keep each frame short.
+      maxToRenderPerBatch={2}
       contentContainerStyle={[pageStyles.column, styles.column]}
       ListHeaderComponent={<ListTop query={query} filter={filter} />}
       renderItem={({ item, index }) => (

@@ -4,6 +4,11 @@ import { onDate } from './onDate.js';
 
 const seatsOf = ({ ownerId, start }) => sql`owner_id = ${ownerId} and start = ${start}`;
 
+/** The member of appointment `a`, unless its doctor has since moved to a desk that must not see them. */
+const ownPatient = sql`
+  members m on m.id = a.member_id
+    and not exists (select from doctors where id = a.doctor_id and partner_id is distinct from a.partner_id)`;
+
 export const findSlot = (db, id) => db.one(sql`select * from slots where id = ${id}`);
 
 export const listSlotsFrom = (db, ownerId, from) =>
@@ -18,7 +23,7 @@ export const listTimes = (db, ownerId, date) =>
       count(*) as seats, count(*) filter (where booked) as taken,
       bool_and(blocked) as blocked, bool_or(one_off and not booked) as removable,
       array_remove(array_agg((
-        select m.name from appointments a join members m on m.id = a.member_id
+        select m.name from appointments a join ${ownPatient}
         where a.slot_id = slots.id and a.status <> 'cancelled') order by seat), null) as patient_names
     from slots where owner_id = ${ownerId} and ${onDate(sql`start`, date)}
     group by start order by start`);
@@ -68,6 +73,6 @@ export const deleteFreeSlotsBefore = (db, ownerId, instant) => {
 export const listBookingsOn = (db, slotIds) =>
   db.all(sql`
     select a.id, a.start, a.mode, a.status, m.name as patient_name
-    from appointments a left join members m on m.id = a.member_id
+    from appointments a left join ${ownPatient}
     where a.slot_id = any(${slotIds}) and a.status <> 'cancelled'
     order by a.start, a.id`);

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { sql } from '../../../server/database/sql.js';
 import { claimSlot } from '../../../server/operations/appointments/claimSlot.js';
 import { eventually } from '../../support/eventually.js';
-import { makePatient } from '../../support/make.js';
+import { makePartner, makePatient, makeStaff } from '../../support/make.js';
 import { bookSlot, makeHospital } from '../../support/makeAppointments.js';
 import { hoursFrom, scheduleFor } from '../../support/makeSchedules.js';
 import { makeTeleconsult } from '../../support/makeTeleconsults.js';
@@ -63,6 +63,26 @@ test('hours that strand a booking change nothing until it is cancelled with a re
   const event = (await patient.get(`/appointments/${early.id}`)).events.at(-1);
   assert.deepEqual([event.status, event.byRole, event.reason], ['cancelled', 'partner', reason]);
   assert.equal((await patient.get('/notices')).items[0].kind, 'appointment_cancelled');
+});
+
+test('a doctor’s new desk is not told who was booked at the old one', async () => {
+  const { cityId, desk, doctor, patient, slots } = await makeMorning();
+  const namesSeenBy = async staff =>
+    (await staff.get(`/schedules/${doctor.id}/times?date=${MONDAY}`)).items[0].patientNames;
+  await bookSlot(patient, slots[0]);
+  assert.deepEqual(await namesSeenBy(desk), [patient.name]);
+
+  const clinic = await makePartner(world, { type: 'clinic', cityId });
+  const newDesk = await makeStaff(world, clinic);
+  await world.database.run(
+    sql`update doctors set partner_id = ${clinic.id} where id = ${doctor.id}`
+  );
+
+  assert.deepEqual(await namesSeenBy(newDesk), []);
+  const { details } = await scheduleFor(newDesk, doctor)
+    .setHours(hoursFrom(10, 11))
+    .catch(error => error);
+  assert.equal(details.bookings[0].patientName, null);
 });
 
 test('a booking inside the hours stands when the slot length changes, but not the mode', async () => {

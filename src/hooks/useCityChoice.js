@@ -5,7 +5,7 @@ import { useEditMeMutation } from '../api/account';
 import { useCitiesQuery } from '../api/cities';
 import { selectCityId } from '../selectors/session';
 
-/** The user's city and the way to change it. Hand the result to `CitySheet` or `CityPrompt`. */
+/** The user's city and the way to change it. Hand the result to `CitySheet` or `CityPage`. */
 export const useCityChoice = () => {
   const cityId = useSelector(selectCityId);
   const cities = useCitiesQuery();

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline } from '../widgets/useIsOnline';
 
 /**
  * A file in the shape of a query. `fetchFile()` runs once for each `key`, and after a failure again

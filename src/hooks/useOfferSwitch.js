@@ -1,5 +1,5 @@
 import { usePartnerQuery, useSetOfferMutation } from '../api/partner';
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline } from '../widgets/useIsOnline';
 import { useSubmit } from './useSubmit';
 
 /** The props of an OfferSwitch, for the partner that the user works for. */

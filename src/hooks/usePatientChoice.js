@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { isIntroduced } from '../../rules/members';
 import { useAddMemberMutation, useEditMemberMutation, useMembersQuery } from '../api/members';
+import { useNow } from '../widgets/useNow';
 import { useCityChoice } from './useCityChoice';
-import { useNow } from './useNow';
 import { useSubmit } from './useSubmit';
 
 /**

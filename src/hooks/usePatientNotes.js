@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SECOND } from '../../rules/time';
 import { useSharesInfiniteQuery } from '../api/shares';
 import { SCREENS } from '../screenNames';
-import { useNow } from './useNow';
+import { useNow } from '../widgets/useNow';
 import { usePolling } from './usePolling';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
 

@@ -8,9 +8,9 @@ import { queueUpload } from '../actions/queueUpload';
 import { uploadSent } from '../reducers/uploads';
 import { isRecordOf } from '../utilities/findRecords';
 import { typeFromTitle } from '../utilities/recordLabels';
+import { useNow } from '../widgets/useNow';
 import { useAppLock } from './useAppLock';
 import { useFileSources } from './useFileSources';
-import { useNow } from './useNow';
 import { useRecords, useThumbnailLoader, useUploadQueue } from './useRecords';
 
 /**

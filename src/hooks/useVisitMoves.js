@@ -1,7 +1,6 @@
 import { refusalOfMove } from '../../rules/appointments';
 import { useMoveAppointmentMutation } from '../api/appointments';
-import { useIsOnline } from './useIsOnline';
-import { useNow } from './useNow';
+import { useNow } from '../widgets/useNow';
 import { useSubmit } from './useSubmit';
 import { useUser } from './useUser';
 
@@ -15,7 +14,6 @@ export const useVisitMoves = appointment => {
     appointment,
     now,
     problem,
-    disabled: !useIsOnline(),
     refusalOf: status => refusalOfMove(appointment, status, role, now),
     onMove: (status, reason) =>
       submit({ id: appointment.id, start: appointment.start, status, reason }),

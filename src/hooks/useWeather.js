@@ -1,6 +1,6 @@
 import { MINUTE } from '../../rules/time';
 import { useWeatherQuery } from '../api/weather';
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline } from '../widgets/useIsOnline';
 import { usePolling } from './usePolling';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
 

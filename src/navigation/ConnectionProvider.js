@@ -7,7 +7,7 @@ import { useServices } from '../services/ServicesContext';
 import { watchDevice } from '../sync/deviceSync';
 import { ConnectionContext } from '../widgets/frameContexts';
 
-/** Gives every page's frame the state that its header and offline bar show. */
+/** Tells the widgets, which cannot see the store, about the connection and the server's clock. */
 export const ConnectionProvider = ({ children }) => {
   const store = useStore();
   const services = useServices();

@@ -14,7 +14,7 @@ import { Inline } from './Layout';
 import { Meta, Text } from './Text';
 
 const deduction = (label, paise) =>
-  paise > 0 && { label, amount: `−${formatRupees(paise)}`, color: 'success', bold: true };
+  paise > 0 && { label, amount: formatRupees(-paise), color: 'success', bold: true };
 
 /** The bill of a quote or an order: by kind of discount or, when `itemised`, by medicine. */
 export const Bill = ({ bill, totalLabel, itemised, walletPaise = 0 }) => {

@@ -6,7 +6,7 @@ import { colors, spacing } from '../globalStyles';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
+import { Heading } from './Text';
 
 /** The whole screen, for a camera or a document, shown while mounted. */
 export const DarkScreen = ({ title, onClose, children }) => {
@@ -27,9 +27,9 @@ export const DarkScreen = ({ title, onClose, children }) => {
               label={t('close')}
               onPress={onClose}
             />
-            <Text variant="h3" color="surface" role="heading" aria-level={1} numberOfLines={2}>
+            <Heading variant="h3" color="surface" level={1} numberOfLines={2}>
               {title}
-            </Text>
+            </Heading>
           </Inline>
           {children}
         </View>

@@ -1,21 +1,20 @@
-import { use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../globalStyles';
 import { useFormat } from '../localization/useFormat';
 import { Strip } from './Card';
-import { ConnectionContext } from './frameContexts';
 import { Inline } from './Layout';
 import { Note } from './Note';
 import { scrollBehaviour } from './PageScroll';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { Heading } from './Text';
+import { useIsOnline } from './useIsOnline';
 import { useIsTablet } from './useIsTablet';
 
 /** The selected row: a pane on a tablet, a bottom sheet on a phone. Its content runs edge to edge. */
 export const DetailPane = ({ title, tag, meta, footer, onClose, children }) => {
   const format = useFormat();
-  const { isOnline } = use(ConnectionContext);
+  const isOnline = useIsOnline();
   // A sheet hides the offline bar, which would have said why these are disabled.
   const actions = footer && (
     <>
@@ -33,9 +32,7 @@ export const DetailPane = ({ title, tag, meta, footer, onClose, children }) => {
 
   const heading = (
     <Inline grow>
-      <Text variant="h2" role="heading" aria-level={2}>
-        {title}
-      </Text>
+      <Heading variant="h2">{title}</Heading>
       {tag}
     </Inline>
   );

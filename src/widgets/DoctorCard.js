@@ -1,4 +1,3 @@
-import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,12 +7,12 @@ import { useFormat } from '../localization/useFormat';
 import { dotted } from '../utilities/dotted';
 import { Button } from './Button';
 import { Card } from './Card';
-import { ConnectionContext } from './frameContexts';
 import { Inline, Stack } from './Layout';
 import { InitialsLeaf } from './Leaf';
 import { StatusTag } from './StatusTag';
 import { Tap } from './Tap';
 import { Meta, Text } from './Text';
+import { useIsOnline } from './useIsOnline';
 
 const Perk = ({ doctor: { availableNow, cashbackPaise, partner }, isRemote }) => {
   const { t } = useTranslation('booking');
@@ -32,7 +31,7 @@ export const DoctorCard = ({ doctor, mode, now, onPress }) => {
   const { t } = useTranslation('booking', { keyPrefix: 'doctor' });
   const format = useFormat();
   const { name, specialty, qualifications, partner, distanceKm, nextSlot } = doctor;
-  const { isOnline } = use(ConnectionContext);
+  const isOnline = useIsOnline();
   const isRemote = (mode === 'tele' && doctor.teleEnabled) || !partner;
   const label = t(nextSlot ? 'book' : 'view');
 

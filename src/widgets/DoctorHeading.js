@@ -5,7 +5,7 @@ import { useFormat } from '../localization/useFormat';
 import { dotted } from '../utilities/dotted';
 import { Inline, Stack } from './Layout';
 import { InitialsLeaf } from './Leaf';
-import { Meta, Text } from './Text';
+import { Heading, Meta } from './Text';
 
 /** Who a doctor is: name, training, years in practice and registration. */
 export const DoctorHeading = ({ doctor, now }) => {
@@ -18,9 +18,7 @@ export const DoctorHeading = ({ doctor, now }) => {
     <Inline gap="medium">
       <InitialsLeaf name={name} size={60} />
       <Stack grow>
-        <Text variant="h3" role="heading" aria-level={2}>
-          {name}
-        </Text>
+        <Heading variant="h3">{name}</Heading>
         <Meta color="ink">
           {dotted(
             format.specialty(specialty),

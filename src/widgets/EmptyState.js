@@ -4,7 +4,7 @@ import { spacing } from '../globalStyles';
 import { Art } from './Art';
 import { Stack } from './Layout';
 import { Leaf } from './Leaf';
-import { Text, TextOr } from './Text';
+import { Heading, TextOr } from './Text';
 
 /** Why there is nothing here, under a drawing (`art`) or an `icon`. Its children say what to do next. */
 export const EmptyState = ({ art, icon, tone, title, text, children }) => (
@@ -13,9 +13,9 @@ export const EmptyState = ({ art, icon, tone, title, text, children }) => (
       <Stack style={styles.picture}>
         {art ? <Art name={art} width={220} /> : <Leaf icon={icon} tone={tone} size={88} />}
       </Stack>
-      <Text variant={art ? 'h1' : 'h2'} align="center" role="heading" aria-level={2}>
+      <Heading variant={art ? 'h1' : 'h2'} align="center">
         {title}
-      </Text>
+      </Heading>
       <TextOr variant="bodyLarge" color="muted" align="center">
         {text}
       </TextOr>

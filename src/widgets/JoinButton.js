@@ -1,19 +1,21 @@
-import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { roomOpensAt, roomState } from '../../rules/teleconsults';
 import { HOUR, msUntil, SECOND } from '../../rules/time';
 import { useFormat } from '../localization/useFormat';
 import { Button } from './Button';
-import { ConnectionContext } from './frameContexts';
+import { MODE_ICONS } from './iconNames';
 import { Stack } from './Layout';
 import { Note } from './Note';
+import { useIsOnline } from './useIsOnline';
+import { useNow } from './useNow';
 
-/** The way into a teleconsult, counting down by `now` until its room opens. Otherwise it draws nothing. */
-export const JoinButton = ({ appointment, now, kind = 'filled', onJoin }) => {
+/** The way into a teleconsult, counting down until its room opens. It is gone once the room closes. */
+export const JoinButton = ({ appointment, kind = 'filled', onJoin }) => {
   const { t } = useTranslation('teleconsult', { keyPrefix: 'join' });
   const format = useFormat();
-  const { isOnline } = use(ConnectionContext);
+  const isOnline = useIsOnline();
+  const now = useNow(SECOND);
   const state = roomState(appointment, now);
   if (state === 'closed') return null;
 
@@ -28,7 +30,7 @@ export const JoinButton = ({ appointment, now, kind = 'filled', onJoin }) => {
     <Stack gap="small">
       <Button
         kind={kind}
-        icon={appointment.mode === 'audio' ? 'call' : 'video'}
+        icon={MODE_ICONS[appointment.mode]}
         label={t('label')}
         disabled={state === 'early' || !isOnline}
         onPress={onJoin}

@@ -1,10 +1,9 @@
-import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
-import { ConnectionContext } from './frameContexts';
 import { ProblemCard } from './ProblemCard';
 import { Skeleton } from './Skeleton';
+import { useIsOnline } from './useIsOnline';
 
 /**
  * What a query has to show. While it loads for a new argument, such as the next letter of a search,
@@ -17,7 +16,7 @@ export const shownData = ({ data, currentData, error }) => {
 
 /** A request that left before the phone knew it was offline fails as if the server were down. */
 const useNeedsNetwork = error =>
-  (!use(ConnectionContext).isOnline && error?.status >= 500) || error?.code === 'offline';
+  (!useIsOnline() && error?.status >= 500) || error?.code === 'offline';
 
 /** The retry banner of a failed query. Offline has the frame's bar instead. */
 export const QueryProblem = ({ query: { error, refetch } }) =>

@@ -4,7 +4,7 @@ import { colors, radii, spacing } from '../globalStyles';
 import { Icon } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Tap } from './Tap';
-import { Text } from './Text';
+import { Heading } from './Text';
 
 /** One of a group of days or times. */
 export const Pick = ({ isChosen, disabled, style, ...rest }) => (
@@ -22,9 +22,7 @@ export const PickGroup = ({ icon, title, children }) => (
   <Stack gap="small">
     <Inline>
       <Icon name={icon} size={20} color="muted" />
-      <Text variant="h4" role="heading" aria-level={2}>
-        {title}
-      </Text>
+      <Heading variant="h4">{title}</Heading>
     </Inline>
     <Stack role="radiogroup" aria-label={title}>
       {children}

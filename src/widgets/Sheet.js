@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { Inline } from './Layout';
 import { Overlay } from './Overlay';
 import { scrollBehaviour } from './PageScroll';
-import { Text } from './Text';
+import { Heading } from './Text';
 import { useIsTablet } from './useIsTablet';
 
 /** A bottom sheet, or a dialog on a tablet, shown while mounted. */
@@ -31,9 +31,9 @@ export const Sheet = ({ title, tag, footer, isList, onClose, children }) => {
         <View style={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
           <Inline style={styles.head}>
             <Inline grow style={styles.title}>
-              <Text variant="h2" role="heading" aria-level={1}>
+              <Heading variant="h2" level={1}>
                 {title}
-              </Text>
+              </Heading>
               {tag}
             </Inline>
             <IconButton icon="close" label={t('close')} onPress={onClose} />

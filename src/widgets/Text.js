@@ -32,6 +32,11 @@ export const Text = ({
   );
 };
 
+/** Text that a screen reader can jump to. Level 1 names a whole page or sheet. */
+export const Heading = ({ level = 2, ...text }) => (
+  <Text role="heading" aria-level={level} {...text} />
+);
+
 /** The quiet line under a title. Draws nothing when it has nothing to say. */
 export const Meta = ({ children, ...rest }) =>
   children ? (

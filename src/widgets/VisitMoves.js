@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Inline } from './Layout';
 import { Note } from './Note';
 import { ProblemCard } from './ProblemCard';
+import { useIsOnline } from './useIsOnline';
 import { VisitMoveSheet } from './VisitMoveSheet';
 
 const MOVES = {
@@ -18,9 +19,10 @@ const MOVES = {
 const ROWS = { booked: [['reject', 'confirm']], confirmed: [['cancel', 'noShow'], ['complete']] };
 
 /** An open appointment's buttons, from `useVisitMoves`. A move that ends it asks first. */
-export const VisitMoves = ({ appointment, now, problem, disabled, refusalOf, onMove, onClear }) => {
+export const VisitMoves = ({ appointment, now, problem, refusalOf, onMove, onClear }) => {
   const { t } = useTranslation('desk', { keyPrefix: 'moves' });
   const format = useFormat();
+  const isOnline = useIsOnline();
   const [asking, setAsking] = useState(null);
   const rows = ROWS[appointment.status] ?? [];
   const refusals = new Set(rows.flat().flatMap(move => refusalOf(MOVES[move].status) ?? []));
@@ -41,7 +43,7 @@ export const VisitMoves = ({ appointment, now, problem, disabled, refusalOf, onM
         grow
         {...look}
         label={t(`${move}.button`)}
-        disabled={disabled || Boolean(refusalOf(status))}
+        disabled={!isOnline || Boolean(refusalOf(status))}
         onPress={() => (move === 'confirm' ? onMove(status) : ask(move))}
       />
     );

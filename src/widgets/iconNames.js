@@ -132,3 +132,7 @@ export const ICON_NAMES = {
   wind: 'weather-windy',
   thermometer: 'thermometer',
 };
+
+export const MODE_ICONS = { in_person: 'hospital', video: 'video', audio: 'call', lab: 'lab' };
+
+export const recordIconOf = type => (type === 'other' ? 'document' : type);

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppointmentsInfiniteQuery } from '../../api/appointments';
 import { useOrdersInfiniteQuery } from '../../api/orders';
 import { useFollowUp } from '../../hooks/useFollowUp';
-import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { SCREENS } from '../../screenNames';
@@ -13,6 +12,7 @@ import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
 import { OrderCard } from '../../widgets/OrderCard';
 import { PagedList } from '../../widgets/PagedList';
+import { useNow } from '../../widgets/useNow';
 
 const Nothing = ({ list, icon, offers, memberId }) => {
   const { t } = useTranslation('appointments');

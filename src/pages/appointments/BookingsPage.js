@@ -2,21 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMembersQuery } from '../../api/members';
-import { useFormat } from '../../localization/useFormat';
 import { AppFrame } from '../../widgets/AppFrame';
-import { Chip, SideScroll } from '../../widgets/Chip';
 import { ChoiceBar } from '../../widgets/ChoiceBar';
+import { FilterChips } from '../../widgets/FilterChips';
+import { useMemberOptions } from '../../widgets/useMemberOptions';
 import { AppointmentList, OrderList } from './BookingLists';
 
 const LISTS = ['upcoming', 'past', 'orders'];
 
 export const BookingsPage = () => {
   const { t } = useTranslation('appointments');
-  const format = useFormat();
-  const { data: members = [] } = useMembersQuery();
+  const family = useMemberOptions(useMembersQuery().data);
   const [list, setList] = useState('upcoming');
   const [chosenId, setChosenId] = useState();
-  const memberId = members.find(({ id }) => id === chosenId)?.id;
+  const memberId = family.find(({ value }) => value === chosenId)?.value;
 
   const toolbar = (
     <>
@@ -26,18 +25,12 @@ export const BookingsPage = () => {
         value={list}
         onChange={setList}
       />
-      {members.length > 1 && (
-        <SideScroll>
-          <Chip label={t('lists.everyone')} isSelected={!memberId} onPress={() => setChosenId()} />
-          {members.map(member => (
-            <Chip
-              key={member.id}
-              label={format.firstName(member)}
-              isSelected={member.id === memberId}
-              onPress={() => setChosenId(member.id)}
-            />
-          ))}
-        </SideScroll>
+      {family.length > 1 && (
+        <FilterChips
+          options={[{ value: undefined, label: t('lists.everyone') }, ...family]}
+          value={memberId}
+          onChange={setChosenId}
+        />
       )}
     </>
   );

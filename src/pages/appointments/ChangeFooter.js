@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { canChange, lastChangeAt, refusalOfMove } from '../../../rules/appointments';
 import { useMoveAppointmentMutation } from '../../api/appointments';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmit } from '../../hooks/useSubmit';
 import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
@@ -13,6 +12,7 @@ import { Button } from '../../widgets/Button';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet';
 import { Inline } from '../../widgets/Layout';
 import { Meta } from '../../widgets/Text';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 const CancelSheet = ({ appointment: { id, kind, pricePaise }, onClose }) => {
   const { t } = useTranslation('appointments', { keyPrefix: 'change' });

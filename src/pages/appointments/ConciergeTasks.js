@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { nextTask } from '../../../rules/concierge';
 import { Card } from '../../widgets/Card';
 import { Inline, Stack } from '../../widgets/Layout';
 import { StatusTag } from '../../widgets/StatusTag';
@@ -10,7 +11,7 @@ const TONES = { done: 'success', current: 'warn', next: 'neutral' };
 
 export const ConciergeTasks = ({ tasks }) => {
   const { t } = useTranslation('appointments', { keyPrefix: 'concierge' });
-  const current = tasks.find(({ status }) => status === 'open');
+  const current = nextTask({ tasks });
   const stateOf = task => {
     if (task.status === 'done') return 'done';
     return task === current ? 'current' : 'next';

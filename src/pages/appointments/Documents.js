@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { Card } from '../../widgets/Card';
+import { recordIconOf } from '../../widgets/iconNames';
 import { Row } from '../../widgets/Row';
 
 /** What staff attached. Only its type shows here: its title and pages are behind the app lock. */
@@ -17,7 +18,7 @@ export const Documents = ({ documents, now }) => {
       {documents.map(({ id: recordId, type, createdAt }) => (
         <Row
           key={recordId}
-          icon={type === 'other' ? 'document' : type}
+          icon={recordIconOf(type)}
           title={t(type)}
           trailing={format.relativeDay(createdAt, now)}
           onPress={() => navigate(SCREENS.record, { recordId })}

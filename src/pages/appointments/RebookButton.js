@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { fellThrough } from '../../../rules/appointments';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { SCREENS } from '../../screenNames';
 import { Button } from '../../widgets/Button';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 /** The same doctor or test again, for the same member. */
 export const RebookButton = ({ appointment }) => {

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isOpen } from '../../../rules/appointments';
-import { SECOND } from '../../../rules/time';
 import { colors } from '../../globalStyles';
-import { useNow } from '../../hooks/useNow';
 import { useOtherApps } from '../../hooks/useOtherApps';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
@@ -16,17 +14,15 @@ import { EmergencyNote } from '../../widgets/EmergencyNote';
 import { JoinButton } from '../../widgets/JoinButton';
 import { Inline, Stack } from '../../widgets/Layout';
 import { DateLeaf } from '../../widgets/Leaf';
-import { Meta, Text } from '../../widgets/Text';
+import { Heading, Meta } from '../../widgets/Text';
 import { AppointmentFacts } from './AppointmentFacts';
 
 const CallActions = ({ appointment }) => {
   const { navigate } = useNavigation();
-  const now = useNow(SECOND);
   return (
     <>
       <JoinButton
         appointment={appointment}
-        now={now}
         onJoin={() => navigate(SCREENS.room, { appointmentId: appointment.id, known: appointment })}
       />
       <EmergencyNote isCentred />
@@ -56,9 +52,7 @@ export const Summary = ({ appointment, now }) => {
       <Inline gap="medium" padding="medium" style={styles.head}>
         <DateLeaf when={start} tone={isOpen(appointment) ? 'solid' : 'primary'} />
         <Stack grow gap="tiny">
-          <Text variant="h2" role="heading" aria-level={2}>
-            {format.moment(start, now)}
-          </Text>
+          <Heading variant="h2">{format.moment(start, now)}</Heading>
           <Inline wrap>
             <AppointmentStatus status={status} />
             <Meta>{t(`modes.${mode}`)}</Meta>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { SEXES } from '../../../rules/members';
 import { useFormat } from '../../localization/useFormat';
 import { ChoiceField } from '../../widgets/ChoiceBar';
 import { SelectField } from '../../widgets/Field';
 import { Inline } from '../../widgets/Layout';
+import { useIsLargeText } from '../../widgets/useFontScale';
 import { ActivityField } from './ActivityField';
 import { FORMS } from './forms';
 import { barStyles, HeightField } from './HeightField';
@@ -52,12 +52,12 @@ const PARTS = {
 
 /** Large text gets a row for each field. One that the formula does not take, a man's hip, is left out. */
 export const CalculatorForm = ({ kind, form }) => {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const rows = FORMS[kind].rows.map(names =>
     names.filter(name => name in PARTS || name in form.inputs)
   );
 
-  return (fontScale > 1 ? rows.flat().map(name => [name]) : rows).map(names => (
+  return (isLargeText ? rows.flat().map(name => [name]) : rows).map(names => (
     <Inline key={names[0]} align="flex-start">
       {names.map(name => {
         const Part = PARTS[name] ?? NumberField;

@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePatientChoice } from '../../hooks/usePatientChoice';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
@@ -13,6 +12,7 @@ import { Callout, Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';
 import { PatientSheet } from '../../widgets/PatientSheet';
 import { ProblemCard } from '../../widgets/ProblemCard';
+import { useIsOnline } from '../../widgets/useIsOnline';
 import { CalculatorForm } from './CalculatorForm';
 import { KindTabs } from './KindTabs';
 import { ResultCard } from './ResultCard';

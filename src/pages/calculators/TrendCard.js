@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
 import { DAY, indiaDate, msUntil } from '../../../rules/time';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
 import { Card } from '../../widgets/Card';
 import { Row } from '../../widgets/Row';
 import { Text } from '../../widgets/Text';
+import { useNow } from '../../widgets/useNow';
 import { verdictOn } from './explain';
 import { showValue } from './forms';
 import { TrendChart } from './TrendChart';

@@ -4,11 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { calculate } from '../../../rules/calculators';
 import { after } from '../../../rules/time';
-import { useNow } from '../../hooks/useNow';
 import { useUser } from '../../hooks/useUser';
 import { metricQueued } from '../../reducers/unsentMetrics';
 import { selectClockOffset } from '../../selectors/device';
 import { randomKey } from '../../utilities/randomKey';
+import { useNow } from '../../widgets/useNow';
 import { readInputs, startingValues } from './typedInputs';
 
 /**

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConciergeVisitsInfiniteQuery } from '../../api/concierge';
-import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { EmptyState } from '../../widgets/EmptyState';
 import { PagedTable } from '../../widgets/PagedTable';
 import { SplitView } from '../../widgets/SplitView';
 import { useItems } from '../../widgets/useItems';
+import { useNow } from '../../widgets/useNow';
 import { useVisitColumns } from './useVisitColumns';
 import { VisitPane } from './VisitPane';
 

@@ -25,7 +25,7 @@ export const BookingAmount = ({ booking }) => {
     { label: t(kind === 'lab' ? 'listed' : 'fee'), amount: formatRupees(listedPaise) },
     listedPaise > pricePaise && {
       label: t('discount'),
-      amount: `−${formatRupees(listedPaise - pricePaise)}`,
+      amount: formatRupees(pricePaise - listedPaise),
       ...saving,
     },
     cashbackPaise > 0 && { label: t('cashback'), amount: formatRupees(cashbackPaise), ...saving },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { indiaDate } from '../../../rules/time';
 import { useAppointmentsInfiniteQuery } from '../../api/appointments';
-import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useSearch } from '../../hooks/useSearch';
@@ -13,6 +12,7 @@ import { ListTools } from '../../widgets/ListTools';
 import { PagedTable } from '../../widgets/PagedTable';
 import { PartnerFrame } from '../../widgets/PartnerFrame';
 import { SplitView } from '../../widgets/SplitView';
+import { useNow } from '../../widgets/useNow';
 import { BookingPane } from './BookingPane';
 import { NothingHere } from './NothingHere';
 import { useBookingColumns } from './useBookingColumns';

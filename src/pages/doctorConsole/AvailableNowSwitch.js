@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { isAvailableNow } from '../../../rules/teleconsults';
 import { useAvailabilityQuery, useSetAvailabilityMutation } from '../../api/teleconsults';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePolling } from '../../hooks/usePolling';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useFormat } from '../../localization/useFormat';
 import { Card } from '../../widgets/Card';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { ToggleRow } from '../../widgets/Toggle';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 const noteFor = ({ teleEnabled, availableNow }, isOn) => {
   if (!teleEnabled) return 'noFee';

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { roomState } from '../../../rules/teleconsults';
 import { useAppointmentsInfiniteQuery } from '../../api/appointments';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useFormat } from '../../localization/useFormat';
 import { Button } from '../../widgets/Button';
+import { MODE_ICONS } from '../../widgets/iconNames';
 import { Callout } from '../../widgets/Note';
+import { useIsOnline } from '../../widgets/useIsOnline';
 import { useItems } from '../../widgets/useItems';
 
 /** The call that needs the doctor most: one whose patient is waiting, else one not yet joined. */
@@ -26,7 +27,7 @@ export const NextCall = ({ now, isWaiting, onJoin }) => {
     <Callout
       aria-live="polite"
       tone={isWaiting(call) ? 'primary' : 'info'}
-      icon={call.mode === 'audio' ? 'call' : 'video'}
+      icon={MODE_ICONS[call.mode]}
       title={call.member?.name ?? t('patient')}
       text={t(isWaiting(call) ? 'next.waiting' : 'next.due', { time: format.time(call.start) })}
     >

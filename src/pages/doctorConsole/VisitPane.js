@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../rules/appointments';
 import { takesDocuments } from '../../../rules/records';
 import { roomState } from '../../../rules/teleconsults';
-import { SECOND } from '../../../rules/time';
 import { useAppointment } from '../../hooks/useAppointment';
-import { useNow } from '../../hooks/useNow';
 import { usePatientNotes } from '../../hooks/usePatientNotes';
 import { useVisitMoves } from '../../hooks/useVisitMoves';
 import { SCREENS } from '../../screenNames';
@@ -17,6 +15,7 @@ import { Stack } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
 import { PatientNotes } from '../../widgets/PatientNotes';
 import { Row } from '../../widgets/Row';
+import { useNow } from '../../widgets/useNow';
 import { VisitMoves } from '../../widgets/VisitMoves';
 import { VisitStatus } from './VisitStatus';
 
@@ -24,7 +23,7 @@ import { VisitStatus } from './VisitStatus';
 export const VisitPane = ({ known, isWaiting, onJoin, onClose }) => {
   const { t } = useTranslation('doctorConsole');
   const { navigate } = useNavigation();
-  const now = useNow(SECOND);
+  const now = useNow();
   const visit = useAppointment(known.id, known).data;
   const notes = usePatientNotes(visit);
   const moves = useVisitMoves(visit);
@@ -44,7 +43,6 @@ export const VisitPane = ({ known, isWaiting, onJoin, onClose }) => {
             <JoinButton
               kind={isWaiting ? 'filled' : 'outlined'}
               appointment={visit}
-              now={now}
               onJoin={() => onJoin(visit)}
             />
           </Stack>

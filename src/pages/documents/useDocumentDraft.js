@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 
 import { indiaDate } from '../../../rules/time';
 import { sendFile } from '../../api/sendFile';
-import { useNow } from '../../hooks/useNow';
 import { useToast } from '../../widgets/Toast';
+import { useNow } from '../../widgets/useNow';
 
 /** The document that staff are about to send. Their device keeps no queue: a failure stays on screen. */
 export const useDocumentDraft = ({ appointmentId, type: firstType }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
+import { useNow } from '../../widgets/useNow';
 
 /** Gives a patient's name and age as staff read them, to whom "Self" would mean nothing. */
 export const usePatientLabel = () => {

@@ -16,7 +16,7 @@ import { Icon } from '../../widgets/Icon';
 import { QueryProblem } from '../../widgets/Loaded';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Tap } from '../../widgets/Tap';
-import { Text } from '../../widgets/Text';
+import { Heading, Text } from '../../widgets/Text';
 import { NextAppointment } from './NextAppointment';
 import { NoticesBell } from './NoticesBell';
 import { PendingDeletion } from './PendingDeletion';
@@ -56,9 +56,9 @@ export const HomePage = ({ navigation }) => {
       actions={<NoticesBell onPress={() => navigation.navigate(SCREENS.notices)} />}
     >
       <PageScroll contentStyle={styles.column}>
-        <Text variant="h1" role="heading" aria-level={1}>
+        <Heading variant="h1" level={1}>
           {user.name ? t('greetingByName', { name: format.firstName(user) }) : t('greeting')}
-        </Text>
+        </Heading>
         <QueryProblem query={{ error, refetch: () => dispatch(refreshEverything()) }} />
         {user.deletionRequestedAt && (
           <PendingDeletion

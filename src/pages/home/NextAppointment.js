@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { isUpcoming } from '../../../rules/appointments';
 import { roomState } from '../../../rules/teleconsults';
-import { MINUTE, SECOND } from '../../../rules/time';
+import { MINUTE } from '../../../rules/time';
 import { useAppointmentsInfiniteQuery } from '../../api/appointments';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { SCREENS } from '../../screenNames';
 import { AppointmentCard } from '../../widgets/AppointmentCard';
 import { JoinButton } from '../../widgets/JoinButton';
 import { Stack } from '../../widgets/Layout';
+import { useIsOnline } from '../../widgets/useIsOnline';
 import { useItems } from '../../widgets/useItems';
+import { useNow } from '../../widgets/useNow';
 
 /** The family's next appointment, if it has one. A call that can be joined goes before the rest. */
 export const NextAppointment = () => {
   const { t } = useTranslation('appointments');
   const { navigate } = useNavigation();
   const isOnline = useIsOnline();
-  const now = useNow(SECOND);
+  const now = useNow();
   const query = useAppointmentsInfiniteQuery({ when: 'upcoming' }, usePolling(MINUTE));
   useRefreshOnReturn(query);
 
@@ -41,7 +41,7 @@ export const NextAppointment = () => {
     >
       {next.kind === 'tele' && (
         <Stack padding="medium">
-          <JoinButton appointment={next} now={now} onJoin={() => navigate(SCREENS.room, params)} />
+          <JoinButton appointment={next} onJoin={() => navigate(SCREENS.room, params)} />
         </Stack>
       )}
     </AppointmentCard>

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../globalStyles';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { SCREENS } from '../../screenNames';
 import { cardStyles } from '../../widgets/Card';
 import { Inline, Stack } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
 import { Tap } from '../../widgets/Tap';
 import { Meta, Text } from '../../widgets/Text';
+import { useIsLargeText } from '../../widgets/useFontScale';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 const TILES = [
   { name: 'medicines', icon: 'medicine', screen: SCREENS.medicines, isOffer: true },
@@ -23,7 +24,7 @@ const TILES = [
 const Tile = ({ tile: { name, icon, isOffer, worksOffline }, onPress }) => {
   const { t } = useTranslation('home');
   const isOnline = useIsOnline();
-  const flexBasis = useWindowDimensions().fontScale > 1 ? '45%' : '30%';
+  const flexBasis = useIsLargeText() ? '45%' : '30%';
 
   const isGreyed = !isOnline && !worksOffline;
   const isGoodNews = isOnline ? isOffer : worksOffline;

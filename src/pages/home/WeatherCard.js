@@ -3,8 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { aqiBand } from '../../../rules/weather';
 import { spacing } from '../../globalStyles';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNow } from '../../hooks/useNow';
 import { useWeather } from '../../hooks/useWeather';
 import { Button } from '../../widgets/Button';
 import { Card, cardStyles } from '../../widgets/Card';
@@ -14,6 +12,8 @@ import { Skeleton } from '../../widgets/Skeleton';
 import { Tap } from '../../widgets/Tap';
 import { Meta, Text } from '../../widgets/Text';
 import { TypicalAirChart } from '../../widgets/TypicalAirChart';
+import { useIsOnline } from '../../widgets/useIsOnline';
+import { useNow } from '../../widgets/useNow';
 import { WeatherNow } from '../../widgets/WeatherNow';
 import { DaysAhead } from './DaysAhead';
 import { useLocatedCity } from './useLocatedCity';

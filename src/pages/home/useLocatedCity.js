@@ -3,11 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { cityAround } from '../../../rules/weather';
 import { useEditMeMutation } from '../../api/account';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUser } from '../../hooks/useUser';
 import { positionFound } from '../../reducers/device';
 import { selectPosition } from '../../selectors/device';
 import { useServices } from '../../services/ServicesContext';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 /**
  * Follows the phone from city to city until the user picks one, and asks for the permission only

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { addressText } from '../../../rules/addresses';
 import { useAddressesQuery, useDeleteAddressMutation } from '../../api/addresses';
 import { useCityChoice } from '../../hooks/useCityChoice';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmit } from '../../hooks/useSubmit';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
@@ -17,6 +16,7 @@ import { Inline } from '../../widgets/Layout';
 import { Loaded } from '../../widgets/Loaded';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Row } from '../../widgets/Row';
+import { useIsOnline } from '../../widgets/useIsOnline';
 import { AddressForm } from './AddressForm';
 
 const DeleteSheet = ({ address, onClose }) => {

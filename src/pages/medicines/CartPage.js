@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { SCREENS } from '../../screenNames';
 import { Button } from '../../widgets/Button';
 import { Note } from '../../widgets/Note';
+import { useIsOnline } from '../../widgets/useIsOnline';
 import { CartBar } from './CartBar';
 import { CartFrame } from './CartFrame';
 import { usePricedCart } from './usePricedCart';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatRupees } from '../../localization/formatRupees';
 import { Bill } from '../../widgets/Bill';
 import { Button } from '../../widgets/Button';
 import { ProblemCard } from '../../widgets/ProblemCard';
+import { useIsOnline } from '../../widgets/useIsOnline';
 import { WalletSwitch } from '../../widgets/WalletSwitch';
 import { CartFrame } from './CartFrame';
 import { OrderDetails } from './OrderDetails';

@@ -11,7 +11,7 @@ import { Leaf } from '../../widgets/Leaf';
 import { contentsOf } from '../../widgets/MedicineName';
 import { Callout } from '../../widgets/Note';
 import { StatusTag } from '../../widgets/StatusTag';
-import { Meta, Text } from '../../widgets/Text';
+import { Heading, Meta, Text } from '../../widgets/Text';
 
 const SALE_TONES = { otc: 'success', prescription: 'info', counter_only: 'warn' };
 
@@ -33,9 +33,7 @@ export const MedicineSummary = ({ medicine, offer, monthly, onChange }) => {
       <Inline gap="medium">
         <Leaf icon="medicine" size={60} />
         <Stack grow>
-          <Text variant="h2" role="heading" aria-level={2}>
-            {medicine.name}
-          </Text>
+          <Heading variant="h2">{medicine.name}</Heading>
           <Text color="muted">{contentsOf(medicine)}</Text>
         </Stack>
       </Inline>

@@ -7,7 +7,8 @@ import { useSearch } from '../../hooks/useSearch';
 import { choiceMade } from '../../reducers/cart';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
-import { CityPrompt, CitySheet } from '../../widgets/CitySheet';
+import { CityPage } from '../../widgets/CityPage';
+import { CitySheet } from '../../widgets/CitySheet';
 import { SearchField } from '../../widgets/SearchField';
 import { CartBar } from './CartBar';
 import { Results } from './Results';
@@ -25,10 +26,12 @@ export const MedicinesPage = ({ navigation, route }) => {
     if (memberId) dispatch(choiceMade({ memberId }));
   }, [dispatch, memberId]);
 
+  if (!cityChoice.cityId) return <CityPage title={t('search.title')} choice={cityChoice} />;
+
   return (
     <AppFrame
       title={t('search.title')}
-      toolbar={cityChoice.cityId && <SearchField {...search} />}
+      toolbar={<SearchField {...search} />}
       footer={
         priced.lines.length > 0 && (
           <CartBar
@@ -40,11 +43,7 @@ export const MedicinesPage = ({ navigation, route }) => {
         )
       }
     >
-      {cityChoice.cityId ? (
-        <Results q={q} cityChoice={cityChoice} />
-      ) : (
-        <CityPrompt choice={cityChoice} />
-      )}
+      <Results q={q} cityChoice={cityChoice} />
       <CitySheet choice={cityChoice} />
     </AppFrame>
   );

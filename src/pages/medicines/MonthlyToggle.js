@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { Toggle } from '../../widgets/Toggle';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 export const MonthlyToggle = ({ line, onChange }) => {
   const { t } = useTranslation('medicines');

@@ -1,6 +1,6 @@
 import { MAX_PACKS } from '../../../rules/medicines';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { Stepper } from '../../widgets/Stepper';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 /** How many packs of a line. Like all of ordering, it rests while offline. */
 export const PackStepper = ({ line: { name, qty }, min, onChange }) => (

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useNoticesInfiniteQuery, useReadNoticesMutation } from '../../api/notices';
 import { useRepeatOrdersQuery } from '../../api/orders';
-import { useNow } from '../../hooks/useNow';
 import { useOrderAgain } from '../../hooks/useOrderAgain';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
 import { EmptyState } from '../../widgets/EmptyState';
 import { PagedList } from '../../widgets/PagedList';
 import { useItems } from '../../widgets/useItems';
+import { useNow } from '../../widgets/useNow';
 import { NoticeCard } from './NoticeCard';
 
 /** Marks what is shown as read, and gives the ids that were new, which stay marked for this visit. */

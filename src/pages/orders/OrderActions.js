@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { canMoveOrder, isOpenOrder } from '../../../rules/orders';
 import { useMoveOrderMutation } from '../../api/orders';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOrderAgain } from '../../hooks/useOrderAgain';
 import { useSubmit } from '../../hooks/useSubmit';
 import { formatRupees } from '../../localization/formatRupees';
@@ -13,6 +12,7 @@ import { Button } from '../../widgets/Button';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet';
 import { Inline } from '../../widgets/Layout';
 import { Meta } from '../../widgets/Text';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 const CancelSheet = ({ order: { id, totalPaise }, onClose }) => {
   const { t } = useTranslation('orders', { keyPrefix: 'cancel' });

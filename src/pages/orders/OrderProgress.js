@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DELIVERY_STEPS, isOpenOrder, isUnfulfilled } from '../../../rules/orders';
-import { useNow } from '../../hooks/useNow';
 import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { cardStyles, Strip } from '../../widgets/Card';
@@ -10,7 +9,8 @@ import { Inline, Stack } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
 import { ORDER_LOOKS, whyEnded } from '../../widgets/OrderStatus';
 import { Timeline } from '../../widgets/StepTrail';
-import { Meta, Text } from '../../widgets/Text';
+import { Heading, Meta } from '../../widgets/Text';
+import { useNow } from '../../widgets/useNow';
 
 const stateOf = (event, order) => {
   if (isUnfulfilled(event)) return 'failed';
@@ -47,9 +47,7 @@ export const OrderProgress = ({ order }) => {
         <Inline grow gap="medium">
           <Leaf icon={icon} tone={isOpenOrder(order) ? 'solid' : tone} />
           <Stack grow aria-live="polite">
-            <Text variant="h2" role="heading" aria-level={2}>
-              {t(`statuses.${status}`)}
-            </Text>
+            <Heading variant="h2">{t(`statuses.${status}`)}</Heading>
             <Meta>{format.moment(lastAt, now)}</Meta>
           </Stack>
         </Inline>

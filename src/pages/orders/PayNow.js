@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { processorShare } from '../../../rules/payments';
 import { MINUTE, msUntil, SECOND } from '../../../rules/time';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNow } from '../../hooks/useNow';
 import { useOtherApps } from '../../hooks/useOtherApps';
 import { formatRupees } from '../../localization/formatRupees';
 import { Button } from '../../widgets/Button';
 import { Meta } from '../../widgets/Text';
+import { useIsOnline } from '../../widgets/useIsOnline';
+import { useNow } from '../../widgets/useNow';
 
 /** The footer of an unpaid order: the time that is left, and the way back to its payment page. */
 export const PayNow = ({ order }) => {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '../../hooks/useNow';
 import { useOtherApps } from '../../hooks/useOtherApps';
 import { useFormat } from '../../localization/useFormat';
 import { CallRow } from '../../widgets/CallRow';
 import { Card } from '../../widgets/Card';
 import { Facts } from '../../widgets/Facts';
 import { Stack } from '../../widgets/Layout';
+import { useNow } from '../../widgets/useNow';
 
 /** Who fills an order, for whom and where to. */
 export const PharmacyFacts = ({ order: { partner, member, address } }) => {

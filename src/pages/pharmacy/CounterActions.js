@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DELIVERY_STEPS } from '../../../rules/orders';
 import { useMoveOrderMutation } from '../../api/orders';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSettled } from '../../hooks/useSettled';
 import { useSubmit } from '../../hooks/useSubmit';
 import { formatRupees } from '../../localization/formatRupees';
@@ -13,6 +12,7 @@ import { ORDER_LOOKS } from '../../widgets/OrderStatus';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { ReasonSheet } from '../../widgets/ReasonSheet';
 import { Meta } from '../../widgets/Text';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 /** The next step's button takes the last one's place, where a double tap must not reach it. */
 const DOUBLE_TAP_MS = 500;

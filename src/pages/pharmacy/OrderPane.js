@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { isOpenOrder, isUnfulfilled, orderCode } from '../../../rules/orders';
 import { useOrderQuery } from '../../api/orders';
-import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useFormat } from '../../localization/useFormat';
@@ -13,6 +12,7 @@ import { Stack } from '../../widgets/Layout';
 import { Loaded, shownData } from '../../widgets/Loaded';
 import { Callout } from '../../widgets/Note';
 import { ORDER_LOOKS, whyEnded } from '../../widgets/OrderStatus';
+import { useNow } from '../../widgets/useNow';
 import { CounterActions } from './CounterActions';
 import { CounterStatus } from './CounterStatus';
 import { CustomerFacts } from './CustomerFacts';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { orderCode } from '../../../rules/orders';
-import { useNow } from '../../hooks/useNow';
 import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { Meta, Text } from '../../widgets/Text';
 import { useIsTablet } from '../../widgets/useIsTablet';
+import { useNow } from '../../widgets/useNow';
 import { CounterStatus } from './CounterStatus';
 
 /** Five columns on a tablet, folded into two on a phone. */

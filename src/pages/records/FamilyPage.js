@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useMembersQuery } from '../../api/members';
-import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
@@ -15,6 +14,7 @@ import { Loaded } from '../../widgets/Loaded';
 import { Callout, Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Row } from '../../widgets/Row';
+import { useNow } from '../../widgets/useNow';
 
 export const FamilyPage = ({ navigation }) => {
   const { t } = useTranslation('members');

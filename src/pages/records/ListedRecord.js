@@ -10,7 +10,7 @@ import { dotted } from '../../utilities/dotted';
 import { Strip } from '../../widgets/Card';
 import { Note } from '../../widgets/Note';
 import { RecordRow } from '../../widgets/RecordRow';
-import { useMemberOptions } from './useMemberOptions';
+import { useMemberOptions } from '../../widgets/useMemberOptions';
 
 /** One row and its slice of the month's card, so that a month of any length is drawn only where it shows. */
 export const ListedRecord = memo(({ record, members, now, opensMonth, closesMonth, onOpen }) => {

@@ -8,7 +8,6 @@ import {
   useMembersQuery,
 } from '../../api/members';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { useSubmit } from '../../hooks/useSubmit';
 import { findRecords } from '../../utilities/findRecords';
@@ -21,6 +20,7 @@ import { MemberFields } from '../../widgets/MemberFields';
 import { PageScroll } from '../../widgets/PageScroll';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { useToast } from '../../widgets/Toast';
+import { useNow } from '../../widgets/useNow';
 import { MemberDetails } from './MemberDetails';
 import { memberFrom, useMemberForm } from './useMemberForm';
 

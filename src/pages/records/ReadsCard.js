@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRecordReadsQuery } from '../../api/records';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { Card } from '../../widgets/Card';
@@ -9,6 +8,7 @@ import { Leaf } from '../../widgets/Leaf';
 import { Note } from '../../widgets/Note';
 import { Row } from '../../widgets/Row';
 import { Meta } from '../../widgets/Text';
+import { useNow } from '../../widgets/useNow';
 
 /** The record's audit log. */
 export const ReadsCard = ({ recordId }) => {

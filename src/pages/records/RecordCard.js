@@ -21,7 +21,7 @@ import { Stack } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
 import { Loaded } from '../../widgets/Loaded';
 import { Tap } from '../../widgets/Tap';
-import { Text } from '../../widgets/Text';
+import { Heading } from '../../widgets/Text';
 
 const Preview = ({ file, title }) => {
   const { t } = useTranslation('records');
@@ -74,9 +74,7 @@ export const RecordCard = ({ record }) => {
         <Preview file={file} title={record.title} />
       </View>
       <Stack gap="small" padding="medium">
-        <Text variant="h3" role="heading" aria-level={2}>
-          {record.title}
-        </Text>
+        <Heading variant="h3">{record.title}</Heading>
         <Facts
           facts={[
             { label: t('record.for'), value: member && format.memberName(member) },

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { RECORD_TYPES } from '../../../rules/records';
 import { indiaDate } from '../../../rules/time';
 import { useMembersQuery } from '../../api/members';
-import { useNow } from '../../hooks/useNow';
 import { ChipsField } from '../../widgets/ChipsField';
 import { DateField } from '../../widgets/DateField';
 import { Loaded } from '../../widgets/Loaded';
-import { useMemberOptions } from './useMemberOptions';
+import { useMemberOptions } from '../../widgets/useMemberOptions';
+import { useNow } from '../../widgets/useNow';
 
 /** Member, type and date, for a `useForm` with those fields. */
 export const RecordFields = ({ form }) => {

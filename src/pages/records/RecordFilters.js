@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RECORD_TYPES } from '../../../rules/records';
-import { Chip, SideScroll } from '../../widgets/Chip';
+import { Chip } from '../../widgets/Chip';
+import { FilterChips } from '../../widgets/FilterChips';
 import { TabStrip } from '../../widgets/TabStrip';
-import { useMemberOptions } from './useMemberOptions';
+import { useMemberOptions } from '../../widgets/useMemberOptions';
 
 const EVERYTHING = { memberId: null, type: null, search: '' };
 
@@ -30,17 +31,13 @@ export const RecordFilters = ({ members, filter, hasTypes, onAddMember }) => {
 
   return (
     <>
-      <SideScroll>
-        {chips.map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            isSelected={value === filter.memberId}
-            onPress={() => filter.set({ memberId: value })}
-          />
-        ))}
+      <FilterChips
+        options={chips}
+        value={filter.memberId}
+        onChange={memberId => filter.set({ memberId })}
+      >
         <Chip icon="add" label={t('members:add')} onPress={onAddMember} />
-      </SideScroll>
+      </FilterChips>
       {hasTypes && (
         <TabStrip
           label={t('form.type')}

@@ -2,7 +2,6 @@ import { startTransition, useEffect, useEffectEvent, useMemo, useState } from 'r
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { useNow } from '../../hooks/useNow';
 import { useUploadQueue } from '../../hooks/useRecords';
 import { useSettled } from '../../hooks/useSettled';
 import { findRecords } from '../../utilities/findRecords';
@@ -13,6 +12,7 @@ import { QueryProblem } from '../../widgets/Loaded';
 import { pageStyles, scrollBehaviour } from '../../widgets/PageScroll';
 import { SearchField } from '../../widgets/SearchField';
 import { UploadQueue } from '../../widgets/UploadQueue';
+import { useNow } from '../../widgets/useNow';
 import { ListedRecord } from './ListedRecord';
 
 const monthOf = record => record?.date.slice(0, 7);

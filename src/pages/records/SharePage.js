@@ -16,7 +16,7 @@ import { InitialsLeaf } from '../../widgets/Leaf';
 import { PagedList } from '../../widgets/PagedList';
 import { Row } from '../../widgets/Row';
 import { SearchField } from '../../widgets/SearchField';
-import { Text } from '../../widgets/Text';
+import { Heading } from '../../widgets/Text';
 import { useItems } from '../../widgets/useItems';
 import { LockedPage } from './LockedPage';
 import { ShareSheet } from './ShareSheet';
@@ -50,11 +50,7 @@ export const SharePage = ({ navigation, route }) => {
       <Card isList title={t('own')}>
         {own.map(rowOf)}
       </Card>
-      {others?.length > 0 && (
-        <Text variant="h4" role="heading" aria-level={2}>
-          {t('others')}
-        </Text>
-      )}
+      {others?.length > 0 && <Heading variant="h4">{t('others')}</Heading>}
     </>
   );
 

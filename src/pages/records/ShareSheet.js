@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { SHARE_DAYS } from '../../../rules/records';
 import { after, DAY } from '../../../rules/time';
 import { useShareRecordMutation } from '../../api/shares';
-import { useNow } from '../../hooks/useNow';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useFormat } from '../../localization/useFormat';
 import { ChoiceField } from '../../widgets/ChoiceBar';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet';
 import { useToast } from '../../widgets/Toast';
+import { useNow } from '../../widgets/useNow';
 
 const TERMS = [1, 7, SHARE_DAYS.usual, 90];
 

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { liveSharesOf } from '../../../rules/records';
 import { useRevokeShareMutation } from '../../api/shares';
-import { useNow } from '../../hooks/useNow';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useFormat } from '../../localization/useFormat';
 import { Button } from '../../widgets/Button';
@@ -12,6 +11,7 @@ import { Note } from '../../widgets/Note';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { Row } from '../../widgets/Row';
 import { useToast } from '../../widgets/Toast';
+import { useNow } from '../../widgets/useNow';
 
 export const SharesCard = ({ record }) => {
   const { t } = useTranslation('records', { keyPrefix: 'shares' });

@@ -7,7 +7,6 @@ import { queueUpload } from '../../actions/queueUpload';
 import { useMembersQuery } from '../../api/members';
 import { useFileSources } from '../../hooks/useFileSources';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useNow } from '../../hooks/useNow';
 import { typeFromTitle } from '../../utilities/recordLabels';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
@@ -18,6 +17,7 @@ import { Stack } from '../../widgets/Layout';
 import { PageScroll } from '../../widgets/PageScroll';
 import { PickedFile } from '../../widgets/PickedFile';
 import { useForm } from '../../widgets/useForm';
+import { useNow } from '../../widgets/useNow';
 import { RecordFields } from './RecordFields';
 
 /** Labels the files that were just picked, and queues them. It needs no connection. */

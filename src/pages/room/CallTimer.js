@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { SECOND } from '../../../rules/time';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
 import { Text } from '../../widgets/Text';
+import { useNow } from '../../widgets/useNow';
 
 /** Counts from the moment that it is mounted. */
 export const CallTimer = () => {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { hasStarted } from '../../../rules/appointments';
 import { isDoctorOverdue } from '../../../rules/teleconsults';
 import { useShareRecordMutation } from '../../api/shares';
-import { useNow } from '../../hooks/useNow';
 import { useRecordChoice } from '../../hooks/useRecordChoice';
 import { useSubmit } from '../../hooks/useSubmit';
 import { SCREENS } from '../../screenNames';
@@ -13,6 +12,7 @@ import { EmergencyNote } from '../../widgets/EmergencyNote';
 import { Note } from '../../widgets/Note';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { RecordSheet } from '../../widgets/RecordSheet';
+import { useNow } from '../../widgets/useNow';
 import { RoomBar } from './RoomBar';
 
 /** What a patient can do during a call: share a record and, if the doctor is late, give up. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { Stack } from '../../widgets/Layout';
 import { InitialsLeaf } from '../../widgets/Leaf';
 import { Text } from '../../widgets/Text';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 const statusOf = ({ room: { phase }, connectedAt }, { isOnline, mode }) => {
   if (phase === 'connected') return mode === 'audio' ? 'audio' : 'cameraOff';

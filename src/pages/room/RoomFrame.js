@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../globalStyles';
 import { IconButton } from '../../widgets/IconButton';
 import { Inline, Stack } from '../../widgets/Layout';
-import { Meta, Text } from '../../widgets/Text';
+import { Heading, Meta } from '../../widgets/Text';
 
 /** The dark page of a call, headed by who is at the other end. */
 export const RoomFrame = ({ peer, timer, onBack, children }) => {
@@ -23,9 +23,9 @@ export const RoomFrame = ({ peer, timer, onBack, children }) => {
           onPress={onBack}
         />
         <Stack grow>
-          <Text variant="h2" color="surface" role="heading" aria-level={1} numberOfLines={2}>
+          <Heading variant="h2" color="surface" level={1} numberOfLines={2}>
             {peer.name}
-          </Text>
+          </Heading>
           <Meta color="onNight">{peer.about}</Meta>
         </Stack>
         {timer}

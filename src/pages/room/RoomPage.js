@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { roomState } from '../../../rules/teleconsults';
 import { useAppointment } from '../../hooks/useAppointment';
-import { useNow } from '../../hooks/useNow';
 import { useUser } from '../../hooks/useUser';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Loaded, shownData } from '../../widgets/Loaded';
 import { PageScroll } from '../../widgets/PageScroll';
+import { useNow } from '../../widgets/useNow';
 import { AfterCall } from './AfterCall';
 import { CallTrouble, isTrouble } from './CallTrouble';
 import { LiveCall } from './LiveCall';

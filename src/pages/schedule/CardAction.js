@@ -1,8 +1,8 @@
 import { Divider } from 'react-native-paper';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../../widgets/Button';
 import { Stack } from '../../widgets/Layout';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 /** The button at the foot of a card, for a change that needs a connection. */
 export const CardAction = button => (

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { Card } from '../../widgets/Card';
+import { MODE_ICONS } from '../../widgets/iconNames';
 import { ReasonSheet } from '../../widgets/ReasonSheet';
 import { Row } from '../../widgets/Row';
 import { Text } from '../../widgets/Text';
-import { MODE_ICONS } from './modeIcons';
+import { useNow } from '../../widgets/useNow';
 
 const REASONS = { doctor: ['doctorAway', 'newHours'], lab: ['labClosed', 'newHours'] };
 

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { indiaDate, SECOND } from '../../../rules/time';
 import { useScheduleQuery, useScheduleTimesQuery } from '../../api/schedules';
-import { useNow } from '../../hooks/useNow';
 import { usePolling } from '../../hooks/usePolling';
 import { useUser } from '../../hooks/useUser';
 import { AppFrame } from '../../widgets/AppFrame';
@@ -13,6 +12,7 @@ import { Inline, Stack } from '../../widgets/Layout';
 import { Loaded } from '../../widgets/Loaded';
 import { PageScroll } from '../../widgets/PageScroll';
 import { useIsTablet } from '../../widgets/useIsTablet';
+import { useNow } from '../../widgets/useNow';
 import { DaySlots } from './DaySlots';
 import { HoursCard } from './HoursCard';
 import { LeaveCard } from './LeaveCard';

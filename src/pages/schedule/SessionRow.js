@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../localization/useFormat';
 import { useWeekdays } from '../../localization/useWeekdays';
 import { dotted } from '../../utilities/dotted';
+import { MODE_ICONS } from '../../widgets/iconNames';
 import { Leaf } from '../../widgets/Leaf';
 import { Row } from '../../widgets/Row';
-import { MODE_ICONS } from './modeIcons';
 
 export const SessionRow = ({ session, ...row }) => {
   const { t } = useTranslation('schedule');

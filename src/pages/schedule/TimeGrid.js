@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { hasStarted } from '../../../rules/appointments';
 import { SLOT_MODES } from '../../../rules/schedules';
 import { colors, radii, spacing } from '../../globalStyles';
 import { useFormat } from '../../localization/useFormat';
+import { MODE_ICONS } from '../../widgets/iconNames';
 import { Stack } from '../../widgets/Layout';
 import { Note } from '../../widgets/Note';
 import { Tap } from '../../widgets/Tap';
 import { Text } from '../../widgets/Text';
+import { useIsLargeText } from '../../widgets/useFontScale';
 import { useIsTablet } from '../../widgets/useIsTablet';
-import { MODE_ICONS } from './modeIcons';
 
 const LOOKS = {
   free: { fill: 'surface', border: 'outline', ink: 'success' },
@@ -56,7 +57,7 @@ const TimeTile = ({ time, now, onPress }) => {
 /** A day's times, under the mode that each is for. */
 export const TimeGrid = ({ times, ...tile }) => {
   const { t } = useTranslation('schedule');
-  const isLargeText = useWindowDimensions().fontScale > 1;
+  const isLargeText = useIsLargeText();
   const columns = (useIsTablet() ? 6 : 3) - (isLargeText ? 1 : 0);
   const timesFor = mode => times.filter(time => time.mode === mode);
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { DELETION_GRACE } from '../../../rules/accounts';
 import { after } from '../../../rules/time';
 import { useRequestDeletionMutation, useWithdrawDeletionMutation } from '../../api/account';
-import { useNow } from '../../hooks/useNow';
 import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../localization/useFormat';
 import { AppFrame } from '../../widgets/AppFrame';
@@ -15,6 +14,7 @@ import { Callout, Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { Timeline } from '../../widgets/StepTrail';
+import { useNow } from '../../widgets/useNow';
 
 const WHAT_GOES = ['person', 'records', 'bookings', 'wallet'];
 

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { muteKey, TOPIC_CHANNELS } from '../../../rules/notices';
 import { useEditMeMutation } from '../../api/account';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUser } from '../../hooks/useUser';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Card } from '../../widgets/Card';
@@ -10,6 +9,7 @@ import { Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { ToggleRow } from '../../widgets/Toggle';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 const CHANNEL_ICONS = { app: 'notices', sms: 'sms', email: 'email' };
 

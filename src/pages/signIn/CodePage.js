@@ -16,7 +16,7 @@ import { Leaf } from '../../widgets/Leaf';
 import { Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';
 import { ProblemCard } from '../../widgets/ProblemCard';
-import { Text } from '../../widgets/Text';
+import { Heading, Text } from '../../widgets/Text';
 import { Resend } from './Resend';
 
 export const CodePage = ({ navigation, route: { params } }) => {
@@ -48,9 +48,9 @@ export const CodePage = ({ navigation, route: { params } }) => {
       <PageScroll contentStyle={styles.column}>
         <Leaf icon="code" size={60} />
         <Stack>
-          <Text variant="h1" role="heading" aria-level={1}>
+          <Heading variant="h1" level={1}>
             {t('code.title')}
-          </Text>
+          </Heading>
           <Inline>
             <Text variant="bodyLarge" color="muted" grow>
               {t('code.sentTo', { phone: format.phone(params.phone) })}

@@ -9,7 +9,7 @@ import { Field } from '../../widgets/Field';
 import { Stack } from '../../widgets/Layout';
 import { Callout } from '../../widgets/Note';
 import { ProblemCard } from '../../widgets/ProblemCard';
-import { Text } from '../../widgets/Text';
+import { Heading, Text } from '../../widgets/Text';
 import { useForm } from '../../widgets/useForm';
 import { useCodeRequest } from './useCodeRequest';
 
@@ -32,9 +32,9 @@ export const PhoneForm = ({ onSent }) => {
   return (
     <Stack gap="large">
       <Stack gap="tiny">
-        <Text variant="h1" role="heading" aria-level={1}>
+        <Heading variant="h1" level={1}>
           {t('title')}
-        </Text>
+        </Heading>
         <Text variant="bodyLarge" color="muted">
           {t('intro')}
         </Text>

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { after, msUntil, SECOND } from '../../../rules/time';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
 import { Button } from '../../widgets/Button';
 import { Note } from '../../widgets/Note';
 import { ProblemCard } from '../../widgets/ProblemCard';
+import { useNow } from '../../widgets/useNow';
 import { useCodeRequest } from './useCodeRequest';
 
 /** Goes by the clock and not by ticks, which stop while the user is away reading their messages. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatRupees } from '../../localization/formatRupees';
 import { Button } from '../../widgets/Button';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 /** The printed MRP, to change. `isNamed` says so where no column heading does. */
 export const MrpButton = ({ row, isNamed, onPress }) => {

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChangeStockMutation } from '../../api/stock';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useFormat } from '../../localization/useFormat';
 import { Inline } from '../../widgets/Layout';
 import { Meta } from '../../widgets/Text';
 import { useToast } from '../../widgets/Toast';
 import { Toggle } from '../../widgets/Toggle';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 /** Whether the pharmacy has a medicine. It moves at once, and moves back with the reason if the save fails. */
 export const StockSwitch = ({ row: { medicineId, name, listed, available } }) => {

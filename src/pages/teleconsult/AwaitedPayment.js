@@ -2,8 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { msUntil, SECOND } from '../../../rules/time';
 import { useGiveUpHoldMutation } from '../../api/teleconsults';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNow } from '../../hooks/useNow';
 import { useOtherApps } from '../../hooks/useOtherApps';
 import { useSubmit } from '../../hooks/useSubmit';
 import { formatRupees } from '../../localization/formatRupees';
@@ -15,6 +13,8 @@ import { EmptyState } from '../../widgets/EmptyState';
 import { InitialsLeaf } from '../../widgets/Leaf';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { Row } from '../../widgets/Row';
+import { useIsOnline } from '../../widgets/useIsOnline';
+import { useNow } from '../../widgets/useNow';
 
 /** An unpaid hold: how long it has left, and the ways to pay for it or give it up. */
 export const AwaitedPayment = ({ hold }) => {

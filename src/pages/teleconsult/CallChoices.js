@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { canChange } from '../../../rules/appointments';
 import { MAX_REASON_LENGTH } from '../../../rules/limits';
-import { useNow } from '../../hooks/useNow';
 import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { Card, Strip } from '../../widgets/Card';
@@ -10,12 +9,12 @@ import { ChoiceBar } from '../../widgets/ChoiceBar';
 import { DoctorHeading } from '../../widgets/DoctorHeading';
 import { EmergencyNote } from '../../widgets/EmergencyNote';
 import { Field, SelectField } from '../../widgets/Field';
+import { MODE_ICONS } from '../../widgets/iconNames';
 import { Stack } from '../../widgets/Layout';
 import { Callout, Note } from '../../widgets/Note';
 import { Text } from '../../widgets/Text';
+import { useNow } from '../../widgets/useNow';
 import { WalletSwitch } from '../../widgets/WalletSwitch';
-
-const MODE_ICONS = { video: 'video', audio: 'call' };
 
 /** With whom and when, then how, for whom and why. */
 export const CallChoices = ({

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDoctorsInfiniteQuery } from '../../api/doctors';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePolling } from '../../hooks/usePolling';
 import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
@@ -11,6 +10,7 @@ import { InitialsLeaf, Leaf } from '../../widgets/Leaf';
 import { Row } from '../../widgets/Row';
 import { StatusTag } from '../../widgets/StatusTag';
 import { Text } from '../../widgets/Text';
+import { useIsOnline } from '../../widgets/useIsOnline';
 import { useItems } from '../../widgets/useItems';
 
 const AT_A_TIME = 3;

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '../../globalStyles';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatRupees } from '../../localization/formatRupees';
 import { Button } from '../../widgets/Button';
 import { Icon } from '../../widgets/Icon';
@@ -10,6 +9,7 @@ import { Note } from '../../widgets/Note';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { Tap } from '../../widgets/Tap';
 import { Meta } from '../../widgets/Text';
+import { useIsOnline } from '../../widgets/useIsOnline';
 
 /** After these, paying again cannot work. */
 const GONE = ['slot_taken', 'slot_started', 'not_found', 'not_bookable', 'doctor_not_available'];

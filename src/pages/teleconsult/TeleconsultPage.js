@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDoctorsInfiniteQuery, useSpecialtiesQuery } from '../../api/doctors';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
-import { Chip, SideScroll } from '../../widgets/Chip';
 import { DoctorCard } from '../../widgets/DoctorCard';
 import { EmergencyNote } from '../../widgets/EmergencyNote';
 import { EmptyState } from '../../widgets/EmptyState';
+import { FilterChips } from '../../widgets/FilterChips';
 import { PagedList } from '../../widgets/PagedList';
-import { Text } from '../../widgets/Text';
+import { Heading } from '../../widgets/Text';
 import { useItems } from '../../widgets/useItems';
+import { useNow } from '../../widgets/useNow';
 import { ConsultNow } from './ConsultNow';
 import { UnpaidHold } from './UnpaidHold';
 
@@ -21,19 +21,12 @@ const Specialties = ({ chosen, onChange }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { data: specialties = [] } = useSpecialtiesQuery({ mode: 'tele' });
-  return (
-    <SideScroll>
-      <Chip label={t('all')} isSelected={!chosen} onPress={() => onChange(undefined)} />
-      {specialties.map(({ name }) => (
-        <Chip
-          key={name}
-          label={format.specialty(name)}
-          isSelected={name === chosen}
-          onPress={() => onChange(name)}
-        />
-      ))}
-    </SideScroll>
-  );
+  const options = [
+    { value: undefined, label: t('all') },
+    ...specialties.map(({ name }) => ({ value: name, label: format.specialty(name) })),
+  ];
+
+  return <FilterChips options={options} value={chosen} onChange={onChange} />;
 };
 
 /** Doctors of every city who give teleconsults: those free this minute, then all by their slots. */
@@ -55,11 +48,7 @@ export const TeleconsultPage = ({ navigation, route }) => {
         onPick={doctor => open(SCREENS.teleconsultCheckout, doctor)}
       />
       <EmergencyNote isCentred />
-      {count > 0 && (
-        <Text variant="h3" role="heading" aria-level={2}>
-          {t('later')}
-        </Text>
-      )}
+      {count > 0 && <Heading variant="h3">{t('later')}</Heading>}
     </>
   );
   const empty = (

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CASHBACK_PAISE } from '../../../rules/pricing';
 import { useWalletInfiniteQuery } from '../../api/wallet';
-import { useNow } from '../../hooks/useNow';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { formatRupees } from '../../localization/formatRupees';
 import { SCREENS } from '../../screenNames';
@@ -11,7 +10,8 @@ import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
 import { shownData } from '../../widgets/Loaded';
 import { PagedList } from '../../widgets/PagedList';
-import { Text } from '../../widgets/Text';
+import { Heading } from '../../widgets/Text';
+import { useNow } from '../../widgets/useNow';
 import { BalanceCard } from './BalanceCard';
 import { TransactionCard } from './TransactionCard';
 
@@ -31,11 +31,7 @@ export const WalletPage = ({ navigation: { navigate } }) => {
   const header = wallet && (
     <>
       <BalanceCard wallet={wallet} onSpend={() => navigate(SCREENS.medicines)} />
-      {wallet.items.length > 0 && (
-        <Text variant="h3" role="heading" aria-level={2}>
-          {t('history')}
-        </Text>
-      )}
+      {wallet.items.length > 0 && <Heading variant="h3">{t('history')}</Heading>}
     </>
   );
   const empty = (

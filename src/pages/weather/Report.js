@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AQI_BANDS, aqiBand } from '../../../rules/weather';
 import { airColors } from '../../globalStyles/scaleColors';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../localization/useFormat';
 import { Card } from '../../widgets/Card';
 import { Stack } from '../../widgets/Layout';
@@ -10,6 +9,7 @@ import { Note } from '../../widgets/Note';
 import { Scale } from '../../widgets/Scale';
 import { Meta, Text } from '../../widgets/Text';
 import { TypicalAirChart } from '../../widgets/TypicalAirChart';
+import { useNow } from '../../widgets/useNow';
 import { WeatherNow } from '../../widgets/WeatherNow';
 import { Forecast } from './Forecast';
 

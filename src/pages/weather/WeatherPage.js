@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCityChoice } from '../../hooks/useCityChoice';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWeather } from '../../hooks/useWeather';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Skeleton } from '../../widgets/Skeleton';
+import { useIsOnline } from '../../widgets/useIsOnline';
 import { Report } from './Report';
 
 const Content = ({ cityId }) => {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePatientChoice } from '../../../hooks/usePatientChoice';
 import { formatRupees } from '../../../localization/formatRupees';
 import { SCREENS } from '../../../screenNames';
@@ -12,6 +11,7 @@ import { DoctorHeading } from '../../../widgets/DoctorHeading';
 import { EmergencyNote } from '../../../widgets/EmergencyNote';
 import { PageScroll } from '../../../widgets/PageScroll';
 import { StatusTag } from '../../../widgets/StatusTag';
+import { useIsOnline } from '../../../widgets/useIsOnline';
 import { SlotFooter } from '../slots/SlotFooter';
 import { SlotPicker } from '../slots/SlotPicker';
 import { useSlotChoice } from '../slots/useSlotChoice';

@@ -8,7 +8,7 @@ import { cardStyles } from '../../../widgets/Card';
 import { ChoiceBar } from '../../../widgets/ChoiceBar';
 import { Inline, Stack } from '../../../widgets/Layout';
 import { PagedList } from '../../../widgets/PagedList';
-import { Meta, Text } from '../../../widgets/Text';
+import { Heading, Meta } from '../../../widgets/Text';
 import { useItems } from '../../../widgets/useItems';
 
 const placesOf = (doctors = []) => {
@@ -37,9 +37,9 @@ export const DoctorResults = ({ query, mode, header, ...list }) => {
       {doctors?.length > 0 && (
         <Inline>
           <Stack grow>
-            <Text variant="h4" role="heading" aria-level={2}>
+            <Heading variant="h4">
               {t(query.hasNextPage ? 'countOver' : 'count', { count: doctors.length })}
-            </Text>
+            </Heading>
             <Meta>{t(`order.${order}`)}</Meta>
           </Stack>
           {hasMap && (

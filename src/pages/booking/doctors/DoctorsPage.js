@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useDoctorsInfiniteQuery } from '../../../api/doctors';
 import { useCityChoice } from '../../../hooks/useCityChoice';
-import { useNow } from '../../../hooks/useNow';
 import { useSettled } from '../../../hooks/useSettled';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
@@ -12,6 +11,7 @@ import { CityPage } from '../../../widgets/CityPage';
 import { DoctorCard } from '../../../widgets/DoctorCard';
 import { EmptyState } from '../../../widgets/EmptyState';
 import { SearchField } from '../../../widgets/SearchField';
+import { useNow } from '../../../widgets/useNow';
 import { useOrigin } from '../useOrigin';
 import { DoctorFilters } from './DoctorFilters';
 import { DoctorResults } from './DoctorResults';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useLabOffersQuery } from '../../../api/labTests';
 import { useCityChoice } from '../../../hooks/useCityChoice';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatRupees } from '../../../localization/formatRupees';
 import { SCREENS } from '../../../screenNames';
 import { AppFrame } from '../../../widgets/AppFrame';
@@ -14,6 +13,7 @@ import { EmptyState } from '../../../widgets/EmptyState';
 import { Loaded, shownData } from '../../../widgets/Loaded';
 import { Note } from '../../../widgets/Note';
 import { PageScroll } from '../../../widgets/PageScroll';
+import { useIsOnline } from '../../../widgets/useIsOnline';
 import { useOrigin } from '../useOrigin';
 import { LabOffers } from './LabOffers';
 import { LabSteps } from './LabSteps';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useNow } from '../../../hooks/useNow';
 import { useFormat } from '../../../localization/useFormat';
 import { Card, Divided } from '../../../widgets/Card';
 import { Note } from '../../../widgets/Note';
 import { Price } from '../../../widgets/Price';
 import { Row } from '../../../widgets/Row';
+import { useNow } from '../../../widgets/useNow';
 
 export const LabPrice = ({ offer: { pricePaise, mrpPaise, discountPct } }) => (
   <Price

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canChange } from '../../../../rules/appointments';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormat } from '../../../localization/useFormat';
 import { Button } from '../../../widgets/Button';
 import { ConfirmSheet } from '../../../widgets/ConfirmSheet';
 import { ProblemCard } from '../../../widgets/ProblemCard';
+import { useIsOnline } from '../../../widgets/useIsOnline';
 
 /**
  * The button that takes the chosen slot, under any refusal and its children. Once `prepare` has said

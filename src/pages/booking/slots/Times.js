@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { indiaMinute } from '../../../../rules/time';
 import { spacing } from '../../../globalStyles';
 import { useFormat } from '../../../localization/useFormat';
 import { Pick, PickGroup } from '../../../widgets/Pick';
 import { Meta } from '../../../widgets/Text';
+import { useIsLargeText } from '../../../widgets/useFontScale';
 
 const ENDS_AT_HOUR = { morning: 12, afternoon: 17, evening: 24 };
 
@@ -17,7 +18,7 @@ export const Times = ({ slots, chosen, onPick }) => {
   const { t, i18n } = useTranslation('booking', { keyPrefix: 'slots' });
   const format = useFormat();
   // Hindi spells out the part of the day in each time.
-  const columns = useWindowDimensions().fontScale > 1 || i18n.language === 'hi' ? 3 : 4;
+  const columns = useIsLargeText() || i18n.language === 'hi' ? 3 : 4;
 
   const cell = slot => {
     const isChosen = slot.start === chosen?.start;

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { hasStarted } from '../../../../rules/appointments';
 import { useSlotDaysQuery, useSlotsQuery } from '../../../api/slots';
-import { useNow } from '../../../hooks/useNow';
 import { useRefreshOnReturn } from '../../../hooks/useRefreshOnReturn';
+import { useNow } from '../../../widgets/useNow';
 
 /**
  * The day and the time being picked from `{ ownerType, ownerId, mode }`, for a `SlotPicker`. It opens

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useFormat } from '../../localization/useFormat';
+import { useFormat } from '../localization/useFormat';
 
 /** The family as `[{ value, label }]`, by first name unless two share one. */
 export const useMemberOptions = members => {

@@ -1,12 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { use, useEffect, useMemo, useState } from 'react';
 
 import { SECOND } from '../../rules/time';
-import { selectClockOffset } from '../selectors/device';
+import { ConnectionContext } from './frameContexts';
 
 /** The server's time, whatever the phone's clock says, renewed every so many milliseconds. */
 export const useNow = (every = 15 * SECOND) => {
-  const offset = useSelector(selectClockOffset);
+  const { clockOffset } = use(ConnectionContext);
   const [phoneTime, setPhoneTime] = useState(Date.now);
 
   useEffect(() => {
@@ -14,5 +13,5 @@ export const useNow = (every = 15 * SECOND) => {
     return () => clearInterval(timer);
   }, [every]);
 
-  return useMemo(() => new Date(phoneTime + offset), [phoneTime, offset]);
+  return useMemo(() => new Date(phoneTime + clockOffset), [phoneTime, clockOffset]);
 };

@@ -1,1 +1,0 @@
-export const MODE_ICONS = { in_person: 'hospital', video: 'video', audio: 'call', lab: 'lab' };

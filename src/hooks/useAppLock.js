@@ -1,18 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { lockPassed } from '../reducers/appLock';
 import { selectIsLockOn, selectIsLockPassed } from '../selectors/appLock';
 import { selectAppState } from '../selectors/device';
-import { useServices } from '../services/ServicesContext';
-
-/** Gives `confirm()`: whether the phone's biometrics know the person who holds it. */
-export const useBiometricCheck = () => {
-  const { t } = useTranslation('records');
-  const { biometrics } = useServices();
-  return () => biometrics.confirm({ prompt: t('lock.prompt'), cancelLabel: t('common:cancel') });
-};
+import { useBiometricCheck } from './useBiometricCheck';
 
 /** Whether records must be hidden. It asks for biometrics by itself as soon as they are wanted. */
 export const useAppLock = isWanted => {

@@ -11,7 +11,9 @@ import { typeFromTitle } from '../utilities/recordLabels';
 import { useNow } from '../widgets/useNow';
 import { useAppLock } from './useAppLock';
 import { useFileSources } from './useFileSources';
-import { useRecords, useThumbnailLoader, useUploadQueue } from './useRecords';
+import { useRecords } from './useRecords';
+import { useThumbnailLoader } from './useThumbnailLoader';
+import { useUploadQueue } from './useUploadQueue';
 
 /**
  * Picks one of a member's records, of one `type` if given, or uploads one in place, behind the app

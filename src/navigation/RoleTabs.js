@@ -5,9 +5,9 @@ import { Platform, View } from 'react-native';
 
 import { useUser } from '../hooks/useUser';
 import { PlacementContext } from '../widgets/frameContexts';
-import { TabBar } from '../widgets/TabBar';
 import { useIsTablet } from '../widgets/useIsTablet';
 import { flowsFor } from './flowsFor';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 

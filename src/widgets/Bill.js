@@ -8,8 +8,8 @@ import {
   sumOf,
 } from '../../rules/pricing';
 import { formatRupees } from '../localization/formatRupees';
+import { Amounts } from './Amounts';
 import { Card, Strip } from './Card';
-import { Amounts } from './Facts';
 import { Inline } from './Layout';
 import { Meta, Text } from './Text';
 

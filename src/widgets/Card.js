@@ -1,8 +1,7 @@
-import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { colors, radii, shadows, spacing } from '../globalStyles';
+import { Divided } from './Divided';
 import { Inline } from './Layout';
 import { TextOr } from './Text';
 
@@ -18,15 +17,6 @@ export const Strip = ({ title, meta, children, style }) => (
     {children}
   </Inline>
 );
-
-/** Its children, with a line between each and the next. */
-export const Divided = ({ children }) =>
-  Children.toArray(children).map((child, index) => (
-    <Fragment key={child.key}>
-      {index > 0 && <Divider bold />}
-      {child}
-    </Fragment>
-  ));
 
 /** Padded content under an optional strip or, with `isList`, rows from edge to edge. `foot` goes last. */
 export const Card = ({ title, meta, foot, isList, children, style }) => (

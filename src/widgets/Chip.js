@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../globalStyles';
 import { Icon } from './Icon';
@@ -27,20 +27,6 @@ export const Chip = ({ label, icon, isSelected, opensList, grow, style, ...rest 
   );
 };
 
-/** Chips or days that scroll sideways, out to the edges of the page. */
-export const SideScroll = ({ children, ...rest }) => (
-  <ScrollView
-    horizontal
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={styles.scroll}
-    contentContainerStyle={styles.row}
-    {...rest}
-  >
-    {children}
-  </ScrollView>
-);
-
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -56,6 +42,4 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   grow: { flex: 1 },
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.large },
-  row: { gap: spacing.small, paddingHorizontal: spacing.large },
 });

@@ -1,5 +1,5 @@
 import { Chip } from './Chip';
-import { Labelled } from './Field';
+import { Labelled } from './Labelled';
 import { Inline } from './Layout';
 
 /** One choice in a form, from `[{ value, label }]`, where there are too many to join in a bar. */

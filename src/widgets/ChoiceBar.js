@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../globalStyles';
-import { Labelled } from './Field';
 import { Icon } from './Icon';
+import { Labelled } from './Labelled';
 import { Inline } from './Layout';
 import { Tap } from './Tap';
 import { Text, TextOr } from './Text';
@@ -37,10 +37,10 @@ export const ChoiceBar = ({ label, options, value, onChange, style }) => (
   </View>
 );
 
-/** A ChoiceBar in a form. */
-export const ChoiceField = ({ error, hint, grow, ...bar }) => (
+/** A ChoiceBar in a form. With `isBesideField` it is as tall as one. */
+export const ChoiceField = ({ error, hint, grow, isBesideField, ...bar }) => (
   <Labelled label={bar.label} error={error} hint={hint} grow={grow}>
-    <ChoiceBar {...bar} />
+    <ChoiceBar {...bar} style={isBesideField && styles.tall} />
   </Labelled>
 );
 
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.small,
     paddingVertical: spacing.tiny,
   },
+  tall: { minHeight: 52 },
   line: { maxWidth: '100%' },
   joined: { borderLeftWidth: 1, borderColor: colors.primary },
   chosen: { backgroundColor: colors.primary },

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { Callout } from './Callout';
 import { Card } from './Card';
 import { Loaded } from './Loaded';
-import { Callout } from './Note';
 import { Options } from './Options';
 import { ProblemCard } from './ProblemCard';
 

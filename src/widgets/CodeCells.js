@@ -3,7 +3,8 @@ import { CodeField, Cursor } from 'react-native-confirmation-code-field';
 
 import { CODE } from '../../rules/accounts';
 import { withLatinDigits } from '../../rules/typed';
-import { fieldStyles, Labelled } from './Field';
+import { fieldStyles } from './Field';
+import { Labelled } from './Labelled';
 import { Text } from './Text';
 
 /** A one-time code, which the phone can fill in from its messages. */

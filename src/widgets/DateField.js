@@ -2,7 +2,7 @@ import { createContext, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../localization/useFormat';
-import { SelectField } from './Field';
+import { SelectField } from './SelectField';
 
 /** The platform's date picker, which the entry point hands in. */
 export const DatePickerContext = createContext(null);

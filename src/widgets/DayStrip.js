@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { indiaDate } from '../../rules/time';
 import { spacing } from '../globalStyles';
 import { useFormat } from '../localization/useFormat';
-import { SideScroll } from './Chip';
 import { Pick, PickGroup } from './Pick';
+import { SideScroll } from './SideScroll';
 import { Text } from './Text';
 import { useFontScale } from './useFontScale';
 

@@ -3,27 +3,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { colors, radii, spacing, TARGET } from '../globalStyles';
-import { Icon } from './Icon';
-import { Stack } from './Layout';
-import { Note } from './Note';
-import { Tap } from './Tap';
-import { Meta, Text, TextOr } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { Labelled } from './Labelled';
+import { TextOr } from './Text';
 import { MAX_FONT_SCALE } from './useFontScale';
-
-/** A control with its label above, and its error or hint below. */
-export const Labelled = ({ label, error, hint, grow, children }) => {
-  useAnnouncement(error);
-  return (
-    <Stack gap="tiny" grow={grow}>
-      <TextOr variant="meta" bold>
-        {label}
-      </TextOr>
-      {children}
-      {error ? <Note role="alert" icon="error" color="danger" text={error} /> : <Meta>{hint}</Meta>}
-    </Stack>
-  );
-};
 
 /**
  * Shows a keystroke before its owner hands it back as `value`. In a sheet on iOS that takes a second
@@ -93,22 +75,6 @@ export const Field = ({
     </Labelled>
   );
 };
-
-/** Looks like a Field, and opens a picker. */
-export const SelectField = ({ label, text, placeholder, icon = 'down', onPress, ...labelled }) => (
-  <Labelled label={label} {...labelled}>
-    <Tap
-      aria-label={`${label}, ${text || placeholder}`}
-      onPress={onPress}
-      style={[fieldStyles.box, labelled.error && fieldStyles.wrong]}
-    >
-      <Text variant="bodyLarge" color={text ? 'ink' : 'muted'} numberOfLines={1} grow>
-        {text || placeholder}
-      </Text>
-      <Icon name={icon} size={20} color="muted" />
-    </Tap>
-  </Labelled>
-);
 
 export const fieldStyles = StyleSheet.create({
   box: {

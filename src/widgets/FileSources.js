@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
+import { Callout } from './Callout';
 import { CaptureScreen } from './CaptureScreen';
 import { Inline, Stack } from './Layout';
-import { Callout } from './Note';
 import { ProblemCard } from './ProblemCard';
 import { Meta } from './Text';
 

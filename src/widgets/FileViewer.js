@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Image, StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '../globalStyles';
+import { Callout } from './Callout';
 import { createZoom } from './createZoom';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
-import { Callout } from './Note';
 
 const ZOOM_STEP = 1.6;
 // Android decodes a picture only as large as its view, which would blur when zoomed.

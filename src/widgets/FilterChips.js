@@ -1,4 +1,5 @@
-import { Chip, SideScroll } from './Chip';
+import { Chip } from './Chip';
+import { SideScroll } from './SideScroll';
 
 /** One choice from `[{ value, label }]`, in a row of chips that scrolls. Its children go last. */
 export const FilterChips = ({ options, value, onChange, children }) => (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
-import { DiscardSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { ProblemCard } from './ProblemCard';
 import { Sheet } from './Sheet';
 

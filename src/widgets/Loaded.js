@@ -1,18 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { shownData } from '../utilities/shownData';
 import { EmptyState } from './EmptyState';
 import { ProblemCard } from './ProblemCard';
 import { Skeleton } from './Skeleton';
 import { useIsOnline } from './useIsOnline';
-
-/**
- * What a query has to show. While it loads for a new argument, such as the next letter of a search,
- * that is the last answer. Once the server has refused it, as for a revoked share, it is nothing.
- */
-export const shownData = ({ data, currentData, error }) => {
-  if (!error) return data;
-  return [403, 404].includes(error.status) ? undefined : currentData;
-};
 
 /** A request that left before the phone knew it was offline fails as if the server were down. */
 const useNeedsNetwork = error =>

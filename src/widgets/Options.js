@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Divided } from './Card';
+import { Divided } from './Divided';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 

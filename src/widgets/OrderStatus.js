@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { dotted } from '../utilities/dotted';
 import { StatusTag } from './StatusTag';
 
 export const ORDER_LOOKS = {
@@ -12,12 +11,6 @@ export const ORDER_LOOKS = {
   rejected: { tone: 'danger', icon: 'close' },
   cancelled: { tone: 'neutral', icon: 'block' },
 };
-
-/** Who rejected or cancelled, in the words of the reader's area, and why. Our own reasons are codes. */
-export const whyEnded = ({ byRole, reason }, t) =>
-  byRole === 'system'
-    ? reason && t(`orders:lapses.${reason}`)
-    : dotted(t(`endedBy.${byRole}`), reason);
 
 export const OrderStatus = ({ status, label }) => {
   const { t } = useTranslation('orders');

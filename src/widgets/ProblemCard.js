@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../localization/useFormat';
 import { Button } from './Button';
-import { Callout } from './Note';
+import { Callout } from './Callout';
 import { useAnnouncement } from './useAnnouncement';
 
 /** What went wrong, in the user's language. Draws nothing without a `problem`. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { hasStarted } from '../../rules/appointments';
 import { formatRupees } from '../localization/formatRupees';
 import { useFormat } from '../localization/useFormat';
+import { Callout } from './Callout';
 import { ConfirmSheet } from './ConfirmSheet';
-import { Callout } from './Note';
 import { ReasonSheet } from './ReasonSheet';
 
 const REASONS = {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { shownData } from './Loaded';
+import { shownData } from '../utilities/shownData';
 
 /** The items of an infinite query, or undefined until its first page is there. */
 export const useItems = query => {

@@ -10,9 +10,9 @@ import { SCREENS } from '../../screenNames';
 import { AppointmentCard } from '../../widgets/AppointmentCard';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
-import { OrderCard } from '../../widgets/OrderCard';
 import { PagedList } from '../../widgets/PagedList';
 import { useNow } from '../../widgets/useNow';
+import { OrderCard } from './OrderCard';
 
 const Nothing = ({ list, icon, offers, memberId }) => {
   const { t } = useTranslation('appointments');

@@ -4,7 +4,7 @@ import { nextTask } from '../../../rules/concierge';
 import { Card } from '../../widgets/Card';
 import { Inline, Stack } from '../../widgets/Layout';
 import { StatusTag } from '../../widgets/StatusTag';
-import { StepMark } from '../../widgets/StepTrail';
+import { StepMark } from '../../widgets/StepMark';
 import { Text } from '../../widgets/Text';
 
 const TONES = { done: 'success', current: 'warn', next: 'neutral' };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { isOpen, isUpcoming } from '../../../rules/appointments';
-import { Callout } from '../../widgets/Note';
+import { Callout } from '../../widgets/Callout';
 
 /** Who cancelled and why. A person's reason is their own words, and Kushal's is a code. */
 const Cancellation = ({ events }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../widgets/Card';
-import { Timeline } from '../../widgets/StepTrail';
+import { Timeline } from '../../widgets/Timeline';
 import { useEventStep } from '../../widgets/useEventStep';
 
 const TO_COME = { booked: ['confirmed', 'completed'], confirmed: ['completed'] };

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ACTIVITY_FACTORS } from '../../../rules/calculators';
-import { SelectField } from '../../widgets/Field';
 import { OptionSheet } from '../../widgets/Options';
+import { SelectField } from '../../widgets/SelectField';
 
 export const ActivityField = ({ form }) => {
   const { t } = useTranslation('calculators');

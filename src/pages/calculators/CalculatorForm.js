@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { SEXES } from '../../../rules/members';
 import { useFormat } from '../../localization/useFormat';
 import { ChoiceField } from '../../widgets/ChoiceBar';
-import { SelectField } from '../../widgets/Field';
 import { Inline } from '../../widgets/Layout';
+import { SelectField } from '../../widgets/SelectField';
 import { useIsLargeText } from '../../widgets/useFontScale';
 import { ActivityField } from './ActivityField';
 import { FORMS } from './forms';
-import { barStyles, HeightField } from './HeightField';
+import { HeightField } from './HeightField';
 import { MeasureGuide } from './MeasureGuide';
 import { NumberField } from './NumberField';
 
@@ -37,7 +37,7 @@ const SexField = ({ form }) => {
       value={form.values.sex}
       error={form.isWrong('sex') && t('errors.choice')}
       onChange={sex => form.set({ sex })}
-      style={barStyles.besideField}
+      isBesideField
     />
   );
 };

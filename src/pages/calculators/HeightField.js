@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { HEIGHT_CM } from '../../../rules/members';
 import { ChoiceField } from '../../widgets/ChoiceBar';
-import { Labelled } from '../../widgets/Field';
+import { Labelled } from '../../widgets/Labelled';
 import { Inline } from '../../widgets/Layout';
 import { NumberField } from './NumberField';
 import { withHeightIn } from './typedInputs';
@@ -38,12 +37,8 @@ export const HeightField = ({ form }) => {
         options={['cm', 'feet'].map(value => ({ value, label: t(`units.${value}`) }))}
         value={heightUnit}
         onChange={unit => form.set(withHeightIn(unit, form.values))}
-        style={barStyles.besideField}
+        isBesideField
       />
     </>
   );
 };
-
-export const barStyles = StyleSheet.create({
-  besideField: { minHeight: 52 },
-});

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { Callout } from '../../widgets/Callout';
 import { Card } from '../../widgets/Card';
 import { Icon } from '../../widgets/Icon';
 import { Inline, Stack } from '../../widgets/Layout';
-import { Callout, Note } from '../../widgets/Note';
+import { Note } from '../../widgets/Note';
 import { Meta, Text } from '../../widgets/Text';
 import { BodyScale } from './BodyScale';
 import { EnergyBars } from './EnergyBars';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { fellThrough } from '../../../rules/appointments';
 import { formatRupees } from '../../localization/formatRupees';
+import { Amounts } from '../../widgets/Amounts';
 import { Strip } from '../../widgets/Card';
-import { Amounts } from '../../widgets/Facts';
 import { Inline, Stack } from '../../widgets/Layout';
 import { StatusTag } from '../../widgets/StatusTag';
 import { Text } from '../../widgets/Text';

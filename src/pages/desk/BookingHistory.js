@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { dotted } from '../../utilities/dotted';
 import { Strip } from '../../widgets/Card';
 import { Stack } from '../../widgets/Layout';
-import { Timeline } from '../../widgets/StepTrail';
+import { Timeline } from '../../widgets/Timeline';
 import { useEventStep } from '../../widgets/useEventStep';
 
 /** Who changed the booking, when and why. */

@@ -6,8 +6,8 @@ import { usePolling } from '../../hooks/usePolling';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useFormat } from '../../localization/useFormat';
 import { Button } from '../../widgets/Button';
+import { Callout } from '../../widgets/Callout';
 import { MODE_ICONS } from '../../widgets/iconNames';
-import { Callout } from '../../widgets/Note';
 import { useIsOnline } from '../../widgets/useIsOnline';
 import { useItems } from '../../widgets/useItems';
 

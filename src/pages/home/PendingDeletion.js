@@ -4,7 +4,7 @@ import { DELETION_GRACE } from '../../../rules/accounts';
 import { after } from '../../../rules/time';
 import { useFormat } from '../../localization/useFormat';
 import { Button } from '../../widgets/Button';
-import { Callout } from '../../widgets/Note';
+import { Callout } from '../../widgets/Callout';
 
 /** On a shared account, whoever books next may not be the one who asked for its deletion. */
 export const PendingDeletion = ({ requestedAt, onOpen }) => {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppFrame } from '../../widgets/AppFrame';
-import { Callout, Note } from '../../widgets/Note';
+import { Callout } from '../../widgets/Callout';
+import { Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Contacts } from './Contacts';
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { offerWhen } from '../../../rules/cart';
 import { isCounterOnly } from '../../../rules/medicines';
 import { formatRupees } from '../../localization/formatRupees';
+import { contentsOf } from '../../utilities/contentsOf';
 import { dotted } from '../../utilities/dotted';
+import { Callout } from '../../widgets/Callout';
 import { Card } from '../../widgets/Card';
 import { ChoiceBar } from '../../widgets/ChoiceBar';
 import { Inline, Stack } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
-import { contentsOf } from '../../widgets/MedicineName';
-import { Callout } from '../../widgets/Note';
 import { StatusTag } from '../../widgets/StatusTag';
 import { Heading, Meta, Text } from '../../widgets/Text';
 

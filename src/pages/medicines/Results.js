@@ -2,11 +2,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMedicinesInfiniteQuery } from '../../api/medicines';
+import { shownData } from '../../utilities/shownData';
 import { Button } from '../../widgets/Button';
+import { Callout } from '../../widgets/Callout';
 import { EmptyState } from '../../widgets/EmptyState';
 import { Stack } from '../../widgets/Layout';
-import { shownData } from '../../widgets/Loaded';
-import { Callout } from '../../widgets/Note';
 import { PagedList } from '../../widgets/PagedList';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Meta } from '../../widgets/Text';

@@ -1,37 +1,18 @@
 import { useDispatch, useSelector } from 'react-redux';
 
-import { needsPrescription } from '../../../rules/medicines';
 import { api } from '../../api/api';
 import { usePlaceOrderMutation } from '../../api/orders';
 import { useOpenOverTabs } from '../../hooks/useOpenOverTabs';
 import { useOtherApps } from '../../hooks/useOtherApps';
 import { usePatientChoice } from '../../hooks/usePatientChoice';
-import { useRecordChoice } from '../../hooks/useRecordChoice';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useWalletChoice } from '../../hooks/useWalletChoice';
 import { choiceMade, linesOrdered } from '../../reducers/cart';
 import { SCREENS } from '../../screenNames';
 import { selectCart } from '../../selectors/cart';
 import { useAddressChoice } from './useAddressChoice';
+import { usePrescription } from './usePrescription';
 import { usePricedCart } from './usePricedCart';
-
-/** A prescription counts only for the member whose record it is. */
-const usePrescription = (memberId, items = []) => {
-  const dispatch = useDispatch();
-  const { prescription } = useSelector(selectCart);
-  const id = prescription && prescription.memberId === memberId ? prescription.id : undefined;
-  const choice = useRecordChoice({
-    memberId,
-    type: 'prescription',
-    onChoose: record => dispatch(choiceMade({ prescription: { id: record.id, memberId } })),
-  });
-  return {
-    id,
-    choice,
-    isNeeded: needsPrescription(items),
-    detach: () => dispatch(choiceMade({ prescription: null })),
-  };
-};
 
 /** Everything that an order needs, and `pay()`, which places it at the total on screen and no other. */
 export const useCheckout = () => {

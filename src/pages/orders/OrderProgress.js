@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { DELIVERY_STEPS, isOpenOrder, isUnfulfilled } from '../../../rules/orders';
 import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
+import { whyEnded } from '../../utilities/whyEnded';
 import { cardStyles, Strip } from '../../widgets/Card';
 import { Inline, Stack } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
-import { ORDER_LOOKS, whyEnded } from '../../widgets/OrderStatus';
-import { Timeline } from '../../widgets/StepTrail';
+import { ORDER_LOOKS } from '../../widgets/OrderStatus';
 import { Heading, Meta } from '../../widgets/Text';
+import { Timeline } from '../../widgets/Timeline';
 import { useNow } from '../../widgets/useNow';
 
 const stateOf = (event, order) => {

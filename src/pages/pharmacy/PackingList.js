@@ -5,7 +5,7 @@ import { Divider } from 'react-native-paper';
 import { lineListedPaise, lineTotalPaise } from '../../../rules/pricing';
 import { formatRupees } from '../../localization/formatRupees';
 import { dotted } from '../../utilities/dotted';
-import { Amounts } from '../../widgets/Facts';
+import { Amounts } from '../../widgets/Amounts';
 import { Inline, Stack } from '../../widgets/Layout';
 import { MedicineName } from '../../widgets/MedicineName';
 import { RefundStatus } from '../../widgets/RefundProgress';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { liveSharesOf } from '../../../rules/records';
 import { colors, radii, spacing } from '../../globalStyles';
-import { useThumbnailLoader } from '../../hooks/useRecords';
+import { useThumbnailLoader } from '../../hooks/useThumbnailLoader';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { Strip } from '../../widgets/Card';

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_ALLERGIES_LENGTH } from '../../../rules/members';
 import { useCitiesQuery } from '../../api/cities';
-import { Field, SelectField } from '../../widgets/Field';
+import { Field } from '../../widgets/Field';
 import { OptionSheet } from '../../widgets/Options';
+import { SelectField } from '../../widgets/SelectField';
 
 /** The optional fields of a `useMemberForm`. */
 export const MemberDetails = ({ form }) => {

@@ -1,66 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useAddMemberMutation,
-  useDeleteMemberMutation,
-  useEditMemberMutation,
-  useMembersQuery,
-} from '../../api/members';
+import { useAddMemberMutation, useEditMemberMutation, useMembersQuery } from '../../api/members';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useRecords } from '../../hooks/useRecords';
 import { useSubmit } from '../../hooks/useSubmit';
-import { findRecords } from '../../utilities/findRecords';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
-import { ConfirmSheet, DiscardSheet } from '../../widgets/ConfirmSheet';
+import { DiscardSheet } from '../../widgets/DiscardSheet';
 import { Stack } from '../../widgets/Layout';
 import { MemberFields } from '../../widgets/MemberFields';
 import { PageScroll } from '../../widgets/PageScroll';
 import { ProblemCard } from '../../widgets/ProblemCard';
-import { useToast } from '../../widgets/Toast';
 import { useNow } from '../../widgets/useNow';
+import { MemberDeletion } from './MemberDeletion';
 import { MemberDetails } from './MemberDetails';
 import { memberFrom, useMemberForm } from './useMemberForm';
-
-const MemberDeletion = ({ member: { id, name }, onDeleted }) => {
-  const { t } = useTranslation('members');
-  const toast = useToast();
-  const { data: records } = useRecords();
-  const [isAsking, setIsAsking] = useState(false);
-  const { submit, problem, clear } = useSubmit(useDeleteMemberMutation(), () => {
-    setIsAsking(false);
-    toast(t('deleted', { name }));
-    onDeleted();
-  });
-
-  const close = () => {
-    setIsAsking(false);
-    clear();
-  };
-
-  return (
-    <>
-      <Button kind="danger" icon="delete" label={t('delete')} onPress={() => setIsAsking(true)} />
-      {isAsking && (
-        <ConfirmSheet
-          isDestructive
-          title={t('deleteTitle', { name })}
-          text={
-            records
-              ? t('deleteText', { count: findRecords(records, { memberId: id }).length })
-              : t('deleteAll')
-          }
-          confirmLabel={t('common:delete')}
-          problem={problem}
-          onConfirm={() => submit({ id })}
-          onClose={close}
-        />
-      )}
-    </>
-  );
-};
 
 /** Adds a family member or, given a `memberId`, changes one. */
 export const MemberPage = ({ route }) => {

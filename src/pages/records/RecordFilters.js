@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RECORD_TYPES } from '../../../rules/records';
@@ -6,19 +5,6 @@ import { Chip } from '../../widgets/Chip';
 import { FilterChips } from '../../widgets/FilterChips';
 import { TabStrip } from '../../widgets/TabStrip';
 import { useMemberOptions } from '../../widgets/useMemberOptions';
-
-const EVERYTHING = { memberId: null, type: null, search: '' };
-
-export const useRecordFilter = members => {
-  const [filter, setFilter] = useState({ ...EVERYTHING, clearings: 0 });
-  return {
-    ...filter,
-    // The chosen member may have been deleted since.
-    memberId: members?.find(({ id }) => id === filter.memberId)?.id ?? null,
-    set: changes => setFilter(current => ({ ...current, ...changes })),
-    clear: () => setFilter(({ clearings }) => ({ ...EVERYTHING, clearings: clearings + 1 })),
-  };
-};
 
 export const RecordFilters = ({ members, filter, hasTypes, onAddMember }) => {
   const { t } = useTranslation('records');

@@ -2,8 +2,8 @@ import { startTransition, useEffect, useEffectEvent, useMemo, useState } from 'r
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { useUploadQueue } from '../../hooks/useRecords';
 import { useSettled } from '../../hooks/useSettled';
+import { useUploadQueue } from '../../hooks/useUploadQueue';
 import { findRecords } from '../../utilities/findRecords';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';

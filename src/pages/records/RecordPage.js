@@ -12,11 +12,14 @@ import { EmptyState } from '../../widgets/EmptyState';
 import { Awaited, QueryProblem } from '../../widgets/Loaded';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Row } from '../../widgets/Row';
+import { CopySheet } from './CopySheet';
+import { DeleteSheet } from './DeleteSheet';
+import { EditSheet } from './EditSheet';
 import { LockedPage } from './LockedPage';
 import { ReadsCard } from './ReadsCard';
 import { RecordCard } from './RecordCard';
-import { CopySheet, DeleteSheet, EditSheet, useRecordForm } from './RecordSheets';
 import { SharesCard } from './SharesCard';
+import { useRecordForm } from './useRecordForm';
 
 const Absent = ({ records }) => {
   const { t } = useTranslation('records');

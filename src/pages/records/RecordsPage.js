@@ -21,8 +21,9 @@ import { Loaded } from '../../widgets/Loaded';
 import { PageScroll } from '../../widgets/PageScroll';
 import { Sheet } from '../../widgets/Sheet';
 import { LockedPage } from './LockedPage';
-import { RecordFilters, useRecordFilter } from './RecordFilters';
+import { RecordFilters } from './RecordFilters';
 import { RecordList } from './RecordList';
+import { useRecordFilter } from './useRecordFilter';
 
 const FirstRecord = ({ records, sources }) => {
   const { t } = useTranslation('records');

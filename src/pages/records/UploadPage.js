@@ -11,7 +11,7 @@ import { typeFromTitle } from '../../utilities/recordLabels';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
-import { DiscardSheet } from '../../widgets/ConfirmSheet';
+import { DiscardSheet } from '../../widgets/DiscardSheet';
 import { FileSources, RefusedFiles } from '../../widgets/FileSources';
 import { Stack } from '../../widgets/Layout';
 import { PageScroll } from '../../widgets/PageScroll';

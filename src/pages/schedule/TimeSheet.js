@@ -4,8 +4,8 @@ import { useBlockTimeMutation, useRemoveSlotMutation } from '../../api/schedules
 import { useSubmit } from '../../hooks/useSubmit';
 import { useFormat } from '../../localization/useFormat';
 import { Button } from '../../widgets/Button';
+import { Callout } from '../../widgets/Callout';
 import { Facts } from '../../widgets/Facts';
-import { Callout } from '../../widgets/Note';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { Sheet } from '../../widgets/Sheet';
 

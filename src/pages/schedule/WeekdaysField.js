@@ -1,7 +1,7 @@
 import { WEEKDAYS } from '../../../rules/schedules';
 import { useWeekdays } from '../../localization/useWeekdays';
 import { Chip } from '../../widgets/Chip';
-import { Labelled } from '../../widgets/Field';
+import { Labelled } from '../../widgets/Labelled';
 import { Inline } from '../../widgets/Layout';
 
 export const WeekdaysField = ({ label, value, error, onChange }) => {

@@ -6,7 +6,7 @@ import { useScheduleQuery, useSetHoursMutation } from '../../api/schedules';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
-import { DiscardSheet } from '../../widgets/ConfirmSheet';
+import { DiscardSheet } from '../../widgets/DiscardSheet';
 import { Loaded } from '../../widgets/Loaded';
 import { Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';

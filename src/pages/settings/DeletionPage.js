@@ -8,12 +8,13 @@ import { useUser } from '../../hooks/useUser';
 import { useFormat } from '../../localization/useFormat';
 import { AppFrame } from '../../widgets/AppFrame';
 import { Button } from '../../widgets/Button';
+import { Callout } from '../../widgets/Callout';
 import { Card } from '../../widgets/Card';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet';
-import { Callout, Note } from '../../widgets/Note';
+import { Note } from '../../widgets/Note';
 import { PageScroll } from '../../widgets/PageScroll';
 import { ProblemCard } from '../../widgets/ProblemCard';
-import { Timeline } from '../../widgets/StepTrail';
+import { Timeline } from '../../widgets/Timeline';
 import { useNow } from '../../widgets/useNow';
 
 const WHAT_GOES = ['person', 'records', 'bookings', 'wallet'];

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOperatorQuery } from '../../api/operator';
-import { useAppLockSwitch } from '../../hooks/useAppLockSwitch';
 import { useCityChoice } from '../../hooks/useCityChoice';
 import { SCREENS } from '../../screenNames';
 import { Card } from '../../widgets/Card';
@@ -9,6 +8,7 @@ import { CitySheet } from '../../widgets/CitySheet';
 import { Row } from '../../widgets/Row';
 import { StatusTag } from '../../widgets/StatusTag';
 import { ToggleRow } from '../../widgets/Toggle';
+import { useAppLockSwitch } from './useAppLockSwitch';
 
 export const PatientSettings = ({ user, onOpen }) => {
   const { t } = useTranslation('settings');

@@ -6,9 +6,9 @@ import { signOut } from '../../actions/signOut';
 import { useEndEverySessionMutation } from '../../api/account';
 import { sessionEnded } from '../../api/events';
 import { selectUnsentCount } from '../../selectors/connection';
+import { Callout } from '../../widgets/Callout';
 import { Card } from '../../widgets/Card';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet';
-import { Callout } from '../../widgets/Note';
 import { Row } from '../../widgets/Row';
 
 /** Signing out here works offline. Signing out everywhere counts only once the server has done it. */

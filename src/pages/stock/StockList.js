@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { isCounterOnly } from '../../../rules/medicines';
 import { useOfferSwitch } from '../../hooks/useOfferSwitch';
+import { contentsOf } from '../../utilities/contentsOf';
 import { dotted } from '../../utilities/dotted';
 import { Card, Strip } from '../../widgets/Card';
 import { Stack } from '../../widgets/Layout';
-import { MedicineName, contentsOf } from '../../widgets/MedicineName';
+import { MedicineName } from '../../widgets/MedicineName';
 import { OfferSwitch } from '../../widgets/OfferSwitch';
 import { PagedList } from '../../widgets/PagedList';
 import { Meta } from '../../widgets/Text';

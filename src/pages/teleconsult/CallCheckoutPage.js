@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDoctorQuery } from '../../api/doctors';
+import { shownData } from '../../utilities/shownData';
 import { withKnown } from '../../utilities/withKnown';
 import { AppFrame } from '../../widgets/AppFrame';
-import { DiscardSheet } from '../../widgets/ConfirmSheet';
-import { Loaded, shownData } from '../../widgets/Loaded';
+import { DiscardSheet } from '../../widgets/DiscardSheet';
+import { Loaded } from '../../widgets/Loaded';
 import { PageScroll } from '../../widgets/PageScroll';
 import { PatientSheet } from '../../widgets/PatientSheet';
 import { CallChoices } from './CallChoices';

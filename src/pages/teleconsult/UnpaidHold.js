@@ -6,7 +6,7 @@ import { useUnpaidHoldQuery } from '../../api/teleconsults';
 import { useFormat } from '../../localization/useFormat';
 import { SCREENS } from '../../screenNames';
 import { Button } from '../../widgets/Button';
-import { Callout } from '../../widgets/Note';
+import { Callout } from '../../widgets/Callout';
 
 /** The way back to a payment that was left, as when the phone closed the app meanwhile. */
 export const UnpaidHold = ({ now }) => {

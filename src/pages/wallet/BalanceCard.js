@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MONTHLY_WALLET_LIMIT_PAISE } from '../../../rules/payments';
 import { formatRupees } from '../../localization/formatRupees';
+import { Amounts } from '../../widgets/Amounts';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
-import { Amounts } from '../../widgets/Facts';
 import { Inline, Stack } from '../../widgets/Layout';
 import { Leaf } from '../../widgets/Leaf';
 import { Note } from '../../widgets/Note';

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDoctorQuery } from '../../../api/doctors';
+import { shownData } from '../../../utilities/shownData';
 import { withKnown } from '../../../utilities/withKnown';
 import { AppFrame } from '../../../widgets/AppFrame';
-import { Loaded, shownData } from '../../../widgets/Loaded';
+import { Loaded } from '../../../widgets/Loaded';
 import { PageScroll } from '../../../widgets/PageScroll';
 import { DoctorBooking } from './DoctorBooking';
 

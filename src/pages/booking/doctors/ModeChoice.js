@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { TELE_MODES } from '../../../../rules/teleconsults';
 import { formatRupees } from '../../../localization/formatRupees';
+import { Amounts } from '../../../widgets/Amounts';
 import { ChoiceBar } from '../../../widgets/ChoiceBar';
-import { Amounts } from '../../../widgets/Facts';
 
 export const modesOffered = ({ partner, teleEnabled }) => [
   ...(partner ? ['in_person'] : []),

@@ -2,21 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../../localization/useFormat';
-import { Card, Divided } from '../../../widgets/Card';
+import { Card } from '../../../widgets/Card';
+import { Divided } from '../../../widgets/Divided';
 import { Note } from '../../../widgets/Note';
-import { Price } from '../../../widgets/Price';
 import { Row } from '../../../widgets/Row';
 import { useNow } from '../../../widgets/useNow';
-
-export const LabPrice = ({ offer: { pricePaise, mrpPaise, discountPct } }) => (
-  <Price
-    isAtEnd
-    listedAs="listed"
-    paise={pricePaise}
-    listedPaise={mrpPaise}
-    discountPct={discountPct}
-  />
-);
+import { LabPrice } from './LabPrice';
 
 /** The labs that do a test, cheapest first, to choose one from. */
 export const LabOffers = ({ offers, cityName, chosen, onChoose }) => {

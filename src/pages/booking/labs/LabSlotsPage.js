@@ -12,7 +12,7 @@ import { useSlotChoice } from '../slots/useSlotChoice';
 import { TermsLine } from '../TermsLine';
 import { useVisitBooking } from '../useVisitBooking';
 import { Whereabouts } from '../Whereabouts';
-import { LabPrice } from './LabOffers';
+import { LabPrice } from './LabPrice';
 import { LabSteps } from './LabSteps';
 import { TestCard } from './TestCard';
 

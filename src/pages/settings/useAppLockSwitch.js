@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { lockSwitched } from '../reducers/appLock';
-import { selectIsLockOn } from '../selectors/appLock';
-import { selectAppState } from '../selectors/device';
-import { useServices } from '../services/ServicesContext';
-import { useBiometricCheck } from './useAppLock';
-import { useUser } from './useUser';
+import { useBiometricCheck } from '../../hooks/useBiometricCheck';
+import { useUser } from '../../hooks/useUser';
+import { lockSwitched } from '../../reducers/appLock';
+import { selectIsLockOn } from '../../selectors/appLock';
+import { selectAppState } from '../../selectors/device';
+import { useServices } from '../../services/ServicesContext';
 
 /** The props of the app lock's ToggleRow. Switching it either way needs biometrics. */
 export const useAppLockSwitch = () => {

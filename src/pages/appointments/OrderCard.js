@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { orderCode } from '../../rules/orders';
-import { formatRupees } from '../localization/formatRupees';
-import { useFormat } from '../localization/useFormat';
-import { dotted } from '../utilities/dotted';
-import { cardStyles, Strip } from './Card';
-import { Inline, Stack } from './Layout';
-import { Leaf } from './Leaf';
-import { OrderStatus } from './OrderStatus';
-import { Tap } from './Tap';
-import { Meta, Text } from './Text';
+import { orderCode } from '../../../rules/orders';
+import { formatRupees } from '../../localization/formatRupees';
+import { useFormat } from '../../localization/useFormat';
+import { dotted } from '../../utilities/dotted';
+import { cardStyles, Strip } from '../../widgets/Card';
+import { Inline, Stack } from '../../widgets/Layout';
+import { Leaf } from '../../widgets/Leaf';
+import { OrderStatus } from '../../widgets/OrderStatus';
+import { Tap } from '../../widgets/Tap';
+import { Meta, Text } from '../../widgets/Text';
 
 /** One of a patient's orders in a list. */
 export const OrderCard = ({ order, now, onPress }) => {

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, leafCorners, spacing } from '../globalStyles';
-import { Art } from './Art';
-import { Icon } from './Icon';
-import { Tap } from './Tap';
-import { Text } from './Text';
+import { Art } from '../widgets/Art';
+import { Icon } from '../widgets/Icon';
+import { Tap } from '../widgets/Tap';
+import { Text } from '../widgets/Text';
 
 const Tab = ({ icon, label, isCurrent, style, onPress }) => {
   const color = isCurrent ? 'primaryText' : 'muted';

@@ -43,21 +43,21 @@ export const PatientNotes = ({ appointment, now, shares, onOpen }) => {
 
   const facts = [
     {
-      label: t('notes.when'),
+      label: t('common:labels.when'),
       value: dotted(format.moment(start, now), t(`appointments:modes.${mode}`)),
     },
     {
-      label: t('patient'),
+      label: t('common:labels.patient'),
       value: member && format.ageAndSex(member, now),
     },
-    { label: t('notes.reason'), value: reason },
+    { label: t('common:labels.reason'), value: reason },
     member && {
-      label: t('notes.allergies'),
+      label: t('common:labels.allergies'),
       ...(allergies
         ? { value: allergies, bold: true, color: 'danger' }
         : { value: t('notes.noAllergies') }),
     },
-    { label: t('notes.phone'), value: phone && format.phone(phone) },
+    { label: t('common:labels.phone'), value: phone && format.phone(phone) },
   ];
 
   return (

@@ -9,20 +9,20 @@ import { Facts } from '../../widgets/Facts';
 import { TwoLines } from '../../widgets/TwoLines';
 
 export const AppointmentFacts = ({ appointment, now }) => {
-  const { t } = useTranslation('appointments', { keyPrefix: 'facts' });
+  const { t } = useTranslation('appointments');
   const format = useFormat();
   const { kind, status, doctor, labTest, partner, member, reason, reminders } = appointment;
   const { listedPaise, pricePaise, cashbackPaise } = appointment;
   const isCall = kind === 'tele';
   const isCompleted = status === 'completed';
 
-  const money = (key, paise) => paise > 0 && t(key, { amount: formatRupees(paise) });
+  const money = (key, paise) => paise > 0 && t(`facts.${key}`, { amount: formatRupees(paise) });
   const gain = { bold: true, color: 'success' };
   const deskTerms = [
-    { label: t('fee'), value: money('atDesk', pricePaise) },
-    { label: t('saving'), value: money('offListed', listedPaise - pricePaise), ...gain },
+    { label: t('facts.fee'), value: money('atDesk', pricePaise) },
+    { label: t('facts.saving'), value: money('offListed', listedPaise - pricePaise), ...gain },
     {
-      label: t('cashback'),
+      label: t('facts.cashback'),
       value: money(isCompleted ? 'earned' : 'afterVisit', cashbackPaise),
       ...gain,
     },
@@ -34,29 +34,29 @@ export const AppointmentFacts = ({ appointment, now }) => {
     <Facts
       facts={[
         doctor && {
-          label: t('doctor'),
+          label: t('common:labels.doctor'),
           value: (
             <TwoLines
               title={doctor.name}
               subtitle={dotted(
                 format.specialty(doctor.specialty),
-                isCall && t('registration', { number: doctor.registrationNo })
+                isCall && t('booking:doctor.registration', { number: doctor.registrationNo })
               )}
             />
           ),
         },
-        { label: t('test'), value: labTest?.name, bold: true },
+        { label: t('common:labels.test'), value: labTest?.name, bold: true },
         !isCall && {
-          label: t('place'),
+          label: t('facts.place'),
           value: <TwoLines bold={false} title={partner.name} subtitle={addressOf(partner)} />,
         },
-        { label: t('patient'), value: member && format.nameAndAge(member, now) },
-        { label: t('reason'), value: reason },
-        isCall && { label: t('fee'), value: money('paid', pricePaise) },
+        { label: t('common:labels.patient'), value: member && format.nameAndAge(member, now) },
+        { label: t('common:labels.reason'), value: reason },
+        isCall && { label: t('facts.fee'), value: money('paid', pricePaise) },
         ...(paysAtDesk ? deskTerms : []),
         hasReminders && {
-          label: t('reminders'),
-          value: t('before', { count: reminders.length }),
+          label: t('facts.reminders'),
+          value: t('facts.before', { count: reminders.length }),
         },
       ]}
     />

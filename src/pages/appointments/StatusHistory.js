@@ -17,7 +17,7 @@ export const StatusHistory = ({ appointment, now }) => {
   }));
 
   return (
-    <Card title={t('timeline.title')}>
+    <Card title={t('common:labels.status')}>
       <Timeline steps={[...past, ...ahead]} />
     </Card>
   );

@@ -30,20 +30,20 @@ export const VisitFacts = ({ visit, now }) => {
     <Stack gap="medium" padding="medium">
       <Facts
         facts={[
-          { label: t('facts.when'), value: when },
+          { label: t('common:labels.when'), value: when },
           {
             label: t('facts.where'),
             value: <TwoLines bold={false} title={partner.name} subtitle={addressOf(partner)} />,
           },
-          { label: t('facts.doctor'), value: visit.doctorName },
-          patientPhone && { label: t('facts.phone'), value: format.phone(patientPhone) },
+          { label: t('common:labels.doctor'), value: visit.doctorName },
+          patientPhone && { label: t('common:labels.phone'), value: format.phone(patientPhone) },
           contactPhone && {
             label: t('facts.family'),
             value: dotted(contactName, format.phone(contactPhone)),
           },
           {
-            label: t('facts.amount'),
-            value: t('atDesk', { amount: formatRupees(visit.pricePaise) }),
+            label: t('common:labels.amount'),
+            value: t('appointments:facts.atDesk', { amount: formatRupees(visit.pricePaise) }),
           },
         ]}
       />

@@ -15,20 +15,25 @@ export const BookingFacts = ({
   return (
     <Facts
       facts={[
-        { label: t('facts.when'), value: format.moment(start, now), bold: true },
+        { label: t('common:labels.when'), value: format.moment(start, now), bold: true },
         {
-          label: t('facts.doctor'),
+          label: t('common:labels.doctor'),
           value: doctor && dotted(doctor.name, format.specialty(doctor.specialty)),
         },
-        { label: t('facts.test'), value: labTest?.name },
+        { label: t('common:labels.test'), value: labTest?.name },
         member && {
-          label: t('columns.patient'),
+          label: t('common:labels.patient'),
           value: dotted(
             format.nameAgeAndSex(member, now),
             member.phone && format.phone(member.phone)
           ),
         },
-        { label: t('facts.allergies'), value: member?.allergies, color: 'danger', bold: true },
+        {
+          label: t('common:labels.allergies'),
+          value: member?.allergies,
+          color: 'danger',
+          bold: true,
+        },
         contact && {
           label: t('facts.contact'),
           value: dotted(member?.relation !== 'self' && contact.name, format.phone(contact.phone)),
@@ -36,8 +41,8 @@ export const BookingFacts = ({
         tasks.length > 0 && {
           label: t('facts.concierge'),
           value: dotted(
-            tasks.at(-1).agentName ?? t('facts.unassigned'),
-            t('facts.tasksDone', { done, total: tasks.length })
+            tasks.at(-1).agentName ?? t('appointments:concierge.unassigned'),
+            t('concierge:progress.begun', { done, total: tasks.length })
           ),
         },
       ]}

@@ -19,7 +19,7 @@ export const DoctorsTable = ({ columns, onSelect }) => {
   const who = [
     useIsTablet() && { width: 40, cell: ({ name }) => <InitialsLeaf name={name} size={40} /> },
     {
-      title: t('facts.doctor'),
+      title: t('common:labels.doctor'),
       cell: ({ name, specialty }) => (
         <TwoLines title={name} subtitle={format.specialty(specialty)} />
       ),

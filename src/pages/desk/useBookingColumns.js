@@ -17,12 +17,12 @@ export const useBookingColumns = now => {
 
   return [
     isTablet && {
-      title: t('columns.time'),
+      title: t('common:labels.time'),
       width: 96,
       cell: ({ start }) => <TimeCell when={start} now={now} />,
     },
     {
-      title: t('columns.patient'),
+      title: t('common:labels.patient'),
       cell: ({ member, contact, doctor, labTest, start, kind, mode }) => (
         <>
           <Text bold>{nameOf(member?.name, contact?.phone)}</Text>
@@ -34,13 +34,13 @@ export const useBookingColumns = now => {
       ),
     },
     isTablet && {
-      title: t('columns.amount'),
+      title: t('common:labels.amount'),
       width: 80,
       isNumber: true,
       cell: ({ pricePaise }) => <Text variant="h4">{formatRupees(pricePaise)}</Text>,
     },
     {
-      title: t('columns.status'),
+      title: t('common:labels.status'),
       width: 112,
       cell: ({ status }) => <AppointmentStatus status={status} />,
     },

@@ -27,23 +27,26 @@ export const useLabPriceColumns = () => {
   const tag = ifPriced(test => (
     <StatusTag tone={TONES[stateOf(test)]} label={t(`prices.states.${stateOf(test)}`)} />
   ));
-  const kind = test => t(`prices.kinds.${test.kind}`);
+  const kind = test => t(`booking:labs.kinds.${test.kind}`);
   const action = {
     width: 24,
     cell: ({ mrpPaise }) => <Icon name={mrpPaise ? 'edit' : 'add'} color="primaryText" />,
   };
 
   const forTablet = [
-    { title: t('facts.test'), cell: test => <TwoLines title={test.name} subtitle={kind(test)} /> },
+    {
+      title: t('common:labels.test'),
+      cell: test => <TwoLines title={test.name} subtitle={kind(test)} />,
+    },
     { title: t('amount.listed'), width: 130, isNumber: true, cell: listed },
     { title: t('amount.discount'), width: 130, isNumber: true, cell: discount },
     { title: t('prices.patientPays'), width: 130, isNumber: true, cell: price },
-    { title: t('columns.status'), width: 140, cell: tag },
+    { title: t('common:labels.status'), width: 140, cell: tag },
     action,
   ];
   const forPhone = [
     {
-      title: t('facts.test'),
+      title: t('common:labels.test'),
       cell: test => (
         <>
           <TwoLines

@@ -28,7 +28,7 @@ export const NextCall = ({ now, isWaiting, onJoin }) => {
       aria-live="polite"
       tone={isWaiting(call) ? 'primary' : 'info'}
       icon={MODE_ICONS[call.mode]}
-      title={call.member?.name ?? t('patient')}
+      title={call.member?.name ?? t('common:labels.patient')}
       text={t(isWaiting(call) ? 'next.waiting' : 'next.due', { time: format.time(call.start) })}
     >
       <Button

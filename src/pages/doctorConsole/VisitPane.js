@@ -32,7 +32,7 @@ export const VisitPane = ({ known, isWaiting, onJoin, onClose }) => {
 
   return (
     <DetailPane
-      title={visit.member?.name ?? t('patient')}
+      title={visit.member?.name ?? t('common:labels.patient')}
       tag={<VisitStatus status={visit.status} isWaiting={isWaiting} />}
       footer={(isOpen(visit) || moves.problem) && <VisitMoves {...moves} />}
       onClose={onClose}

@@ -20,7 +20,9 @@ export const VisitTable = ({ period, now, isWaiting, ...table }) => {
   const modeOf = ({ mode }) => t(`appointments:modes.${mode}`);
   const patientOf = visit => (
     <>
-      <Text bold>{visit.member?.name ? format.nameAndAge(visit.member, now) : t('patient')}</Text>
+      <Text bold>
+        {visit.member?.name ? format.nameAndAge(visit.member, now) : t('common:labels.patient')}
+      </Text>
       {isTablet ? (
         <Meta numberOfLines={1}>{visit.reason}</Meta>
       ) : (
@@ -31,14 +33,14 @@ export const VisitTable = ({ period, now, isWaiting, ...table }) => {
 
   const columns = [
     isTablet && {
-      title: t('columns.time'),
+      title: t('common:labels.time'),
       width: 96,
       cell: ({ start }) => <TimeCell when={start} now={now} />,
     },
-    { title: t('patient'), cell: patientOf },
+    { title: t('common:labels.patient'), cell: patientOf },
     isTablet && { title: t('columns.kind'), width: 92, cell: modeOf },
     {
-      title: t('columns.status'),
+      title: t('common:labels.status'),
       width: 112,
       cell: visit => <VisitStatus status={visit.status} isWaiting={isWaiting(visit)} />,
     },

@@ -27,14 +27,14 @@ const CityButton = ({ city, onPress }) => {
   const { t } = useTranslation('home');
   return (
     <Tap
-      aria-label={city ? t('changeCity', { city: city.name }) : t('pickCity')}
+      aria-label={city ? t('changeCity', { city: city.name }) : t('common:city.pick')}
       pressedFill="primarySoft"
       onPress={onPress}
       style={styles.city}
     >
       <Art name="logo" width={32} style={styles.logo} />
       <Text variant="h3" numberOfLines={1}>
-        {city?.name ?? t('pickCity')}
+        {city?.name ?? t('common:city.pick')}
       </Text>
       <Icon name="down" size={20} color="primaryText" />
     </Tap>

@@ -63,7 +63,7 @@ export const WeatherCard = ({ cityChoice: { cityId, cities, open }, onOpen }) =>
   if (!cityId) {
     return (
       <NoFigures icon="place" tone="primary" text={t(`noCity.${whyNoCity}`)}>
-        <Button label={t('pickCity')} onPress={open} />
+        <Button label={t('common:city.pick')} onPress={open} />
       </NoFigures>
     );
   }

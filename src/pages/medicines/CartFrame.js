@@ -64,7 +64,7 @@ export const CartFrame = ({ title, step, priced, footer, children }) => {
               icon="pharmacy"
               text={t('cart.nothingHere', { city: cityChoice.city?.name })}
             />
-            <Button icon="place" label={t('changeCity')} onPress={cityChoice.open} />
+            <Button icon="place" label={t('common:city.change')} onPress={cityChoice.open} />
           </>
         ) : (
           <CartItems priced={priced} />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatRupees } from '../../localization/formatRupees';
 import { Bill } from '../../widgets/Bill';
 import { Button } from '../../widgets/Button';
+import { PayButton } from '../../widgets/PayButton';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { useIsOnline } from '../../widgets/useIsOnline';
 import { WalletSwitch } from '../../widgets/WalletSwitch';
@@ -28,10 +28,7 @@ const NextStep = ({ priced: { quote }, address, prescription, wallet, pay }) => 
       />
     );
   }
-  const label = t(wallet.payablePaise > 0 ? 'checkout.pay' : 'checkout.payByWallet', {
-    amount: formatRupees(wallet.payablePaise),
-  });
-  return <Button {...look} icon="lock" label={label} onPress={pay} />;
+  return <PayButton paise={wallet.payablePaise} onPress={pay} />;
 };
 
 export const CheckoutPage = () => {

@@ -31,12 +31,12 @@ export const OrderDetails = ({ patient, address, prescription }) => {
     <>
       <Card isList>
         <Detail
-          label={t('checkout.patient')}
+          label={t('common:labels.patient')}
           value={patient.member ? format.memberName(patient.member) : t('common:choose')}
           onPress={patient.open}
         />
         <Detail
-          label={t('checkout.address')}
+          label={t('common:labels.address')}
           value={address.text ?? t('checkout.needed')}
           color={address.text ? 'ink' : 'primaryText'}
           onPress={address.open}

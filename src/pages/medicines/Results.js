@@ -45,7 +45,7 @@ export const Results = ({ q, cityChoice }) => {
           title={t('search.noPharmacy')}
           text={t('search.noPharmacyHint')}
         >
-          <Button icon="place" label={t('changeCity')} onPress={cityChoice.open} />
+          <Button icon="place" label={t('common:city.change')} onPress={cityChoice.open} />
         </EmptyState>
       </PageScroll>
     );

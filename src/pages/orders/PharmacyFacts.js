@@ -21,8 +21,8 @@ export const PharmacyFacts = ({ order: { partner, member, address } }) => {
         <Facts
           facts={[
             { label: t('licence'), value: partner.licenceNo },
-            { label: t('patient'), value: member && format.nameAndAge(member, now) },
-            { label: t('address'), value: address },
+            { label: t('common:labels.patient'), value: member && format.nameAndAge(member, now) },
+            { label: t('common:labels.address'), value: address },
           ]}
         />
       </Stack>

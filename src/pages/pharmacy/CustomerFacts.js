@@ -21,9 +21,14 @@ export const CustomerFacts = ({ order: { member, contact, address }, now }) => {
       <Stack padding="medium">
         <Facts
           facts={[
-            { label: t('orders:patient'), value: patient, bold: true },
-            { label: t('allergies'), value: member?.allergies, bold: true, color: 'danger' },
-            { label: t('orders:address'), value: address },
+            { label: t('common:labels.patient'), value: patient, bold: true },
+            {
+              label: t('common:labels.allergies'),
+              value: member?.allergies,
+              bold: true,
+              color: 'danger',
+            },
+            { label: t('common:labels.address'), value: address },
           ]}
         />
       </Stack>

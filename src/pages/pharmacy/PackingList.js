@@ -43,14 +43,14 @@ export const PackingList = ({ order }) => {
     figures('total', 88, item => <Text variant="h4">{formatRupees(lineTotalPaise(item))}</Text>),
   ];
   const sums = [
-    { label: t('sums.listed'), amount: formatRupees(order.subtotalPaise) },
+    { label: t('medicines:bill.atMrp'), amount: formatRupees(order.subtotalPaise) },
     {
       label: t('sums.discount'),
       amount: formatRupees(-order.discountPaise),
       bold: true,
       color: 'success',
     },
-    { label: t('sums.delivery'), amount: formatRupees(order.deliveryPaise) },
+    { label: t('medicines:bill.delivery'), amount: formatRupees(order.deliveryPaise) },
   ];
 
   return (

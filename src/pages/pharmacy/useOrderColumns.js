@@ -43,9 +43,9 @@ export const useOrderColumns = () => {
       cell: twoLines(code, order => <Meta>{when(order)}</Meta>),
       width: 84,
     },
-    { title: t('orders:patient'), cell: patient },
+    { title: t('common:labels.patient'), cell: patient },
     { title: t('columns.items'), cell: ({ items }) => items.length, width: 48, isNumber: true },
     { title: t('columns.total'), cell: total, width: 84, isNumber: true },
-    { title: t('columns.status'), cell: status, width: 116 },
+    { title: t('common:labels.status'), cell: status, width: 116 },
   ];
 };

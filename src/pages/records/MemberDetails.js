@@ -40,7 +40,7 @@ export const MemberDetails = ({ form }) => {
       />
       <Field
         multiline
-        label={t('allergies')}
+        label={t('common:labels.allergies')}
         hint={t('allergiesHint')}
         maxLength={MAX_ALLERGIES_LENGTH}
         {...form.field('allergies')}

@@ -11,8 +11,8 @@ export const usePeer = ({ doctor, member, start }, isDoctor) => {
   if (isDoctor) {
     const name = member?.name;
     return {
-      name: name ?? t('doctorConsole:patient'),
-      shortName: name ? format.firstName(member) : t('doctorConsole:patient'),
+      name: name ?? t('common:labels.patient'),
+      shortName: name ? format.firstName(member) : t('common:labels.patient'),
       about: member && format.ageAndSex(member, start),
     };
   }
@@ -21,7 +21,7 @@ export const usePeer = ({ doctor, member, start }, isDoctor) => {
     shortName: doctor.name,
     about: dotted(
       format.specialty(doctor.specialty),
-      member?.name && t('room.for', { name: format.firstName(member) })
+      member?.name && t('appointments:forMember', { name: format.firstName(member) })
     ),
     registration: t('booking:doctor.registration', { number: doctor.registrationNo }),
   };

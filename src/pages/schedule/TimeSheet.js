@@ -44,7 +44,7 @@ export const TimeSheet = ({ time, onClose }) => {
           { label: t('fields.until'), value: format.time(endsAt) },
           { label: t('fields.mode'), value: t(`modes.${mode}`) },
           seats > 1 && { label: t('fields.seats'), value: t('time.seatsTaken', { taken, seats }) },
-          { label: t('time.bookedFor'), value: patientNames.join('\n'), bold: true },
+          { label: t('common:labels.patient'), value: patientNames.join('\n'), bold: true },
         ]}
       />
       <Callout

@@ -26,7 +26,11 @@ export const PatientSettings = ({ user, onOpen }) => {
           trailing={cityChoice.city?.name}
           onPress={cityChoice.open}
         />
-        <Row icon="home" title={t('addresses')} onPress={() => onOpen(SCREENS.addresses)} />
+        <Row
+          icon="home"
+          title={t('medicines:addresses.title')}
+          onPress={() => onOpen(SCREENS.addresses)}
+        />
         {(operator?.sendsMail || user.email) && (
           <Row
             icon="email"

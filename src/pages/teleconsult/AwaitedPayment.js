@@ -4,13 +4,13 @@ import { msUntil, SECOND } from '../../../rules/time';
 import { useGiveUpHoldMutation } from '../../api/teleconsults';
 import { useOtherApps } from '../../hooks/useOtherApps';
 import { useSubmit } from '../../hooks/useSubmit';
-import { formatRupees } from '../../localization/formatRupees';
 import { useFormat } from '../../localization/useFormat';
 import { dotted } from '../../utilities/dotted';
 import { Button } from '../../widgets/Button';
 import { Card } from '../../widgets/Card';
 import { EmptyState } from '../../widgets/EmptyState';
 import { InitialsLeaf } from '../../widgets/Leaf';
+import { PayButton } from '../../widgets/PayButton';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { Row } from '../../widgets/Row';
 import { useIsOnline } from '../../widgets/useIsOnline';
@@ -45,11 +45,9 @@ export const AwaitedPayment = ({ hold }) => {
         />
       </Card>
       <ProblemCard problem={givingUp.problem ?? (!payUrl && { code: 'payments_unavailable' })} />
-      <Button
-        kind="filled"
-        icon="lock"
-        label={t('checkout.pay', { amount: formatRupees(pricePaise - walletPaise) })}
-        disabled={!isOnline || !payUrl || secondsLeft === 0}
+      <PayButton
+        paise={pricePaise - walletPaise}
+        disabled={!payUrl || secondsLeft === 0}
         onPress={() => openPayPage(payUrl)}
       />
       <Button

@@ -2,25 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '../../globalStyles';
-import { formatRupees } from '../../localization/formatRupees';
 import { Button } from '../../widgets/Button';
 import { Icon } from '../../widgets/Icon';
 import { Note } from '../../widgets/Note';
+import { PayButton } from '../../widgets/PayButton';
 import { ProblemCard } from '../../widgets/ProblemCard';
 import { Tap } from '../../widgets/Tap';
 import { Meta } from '../../widgets/Text';
-import { useIsOnline } from '../../widgets/useIsOnline';
 
 /** After these, paying again cannot work. */
 const GONE = ['slot_taken', 'slot_started', 'not_found', 'not_bookable', 'doctor_not_available'];
 
 export const PayFooter = ({ checkout: { consent, wallet, problem, guard, pay } }) => {
   const { t } = useTranslation('teleconsult', { keyPrefix: 'checkout' });
-  const isOnline = useIsOnline();
-  const label =
-    wallet.payablePaise > 0
-      ? t('pay', { amount: formatRupees(wallet.payablePaise) })
-      : t('payByWallet');
 
   if (GONE.includes(problem?.code))
     return (
@@ -50,7 +44,7 @@ export const PayFooter = ({ checkout: { consent, wallet, problem, guard, pay } }
       {consent.isMissing && (
         <Note role="alert" icon="error" color="danger" text={t('consentNeeded')} />
       )}
-      <Button kind="filled" icon="lock" label={label} disabled={!isOnline} onPress={pay} />
+      <PayButton paise={wallet.payablePaise} onPress={pay} />
     </>
   );
 };

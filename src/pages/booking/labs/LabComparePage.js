@@ -76,7 +76,7 @@ export const LabComparePage = ({ navigation, route }) => {
               />
             ) : (
               <EmptyState icon="lab" title={t('labs.noLabs')} text={t('labs.noLabsText')}>
-                <Button label={t('labs.changeCity')} onPress={cityChoice.open} />
+                <Button label={t('common:city.change')} onPress={cityChoice.open} />
               </EmptyState>
             )
           }

@@ -1,10 +1,25 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import DataLoader from 'dataloader';
 import { join, raw } from 'sql-template-tag';
 
 import { Problem } from '../../rules/Problem.js';
 import { sql } from './sql.js';
 
-const BATCHING = { cache: false, maxBatchSize: 64, batchScheduleFn: setImmediate };
+const LONGEST_WAIT_MS = 20;
+
+/** A batch leaves at once, unless the one before is still out: a busy server's batches grow. */
+const createLoader = answer => {
+  let out = null;
+  const batchScheduleFn = leave =>
+    out ? Promise.race([out, sleep(LONGEST_WAIT_MS)]).then(leave) : setImmediate(leave);
+
+  return new DataLoader(calls => (out = answer(calls).finally(() => (out = null))), {
+    cache: false,
+    maxBatchSize: 64,
+    batchScheduleFn,
+  });
+};
 
 /**
  * Makes `(db, values) => rows` from a select that nearly every request runs. Calls that arrive
@@ -37,7 +52,10 @@ export const batched = (types, selectFor) => {
   const loaders = new WeakMap();
   return (db, values) => {
     if (!loaders.has(db))
-      loaders.set(db, new DataLoader(calls => answerOrBlame(db, calls), BATCHING));
+      loaders.set(
+        db,
+        createLoader(calls => answerOrBlame(db, calls))
+      );
     return loaders.get(db).load(values);
   };
 };

@@ -1,4 +1,5 @@
 import { CONCIERGE_TASK_TYPES } from '../../rules/appointments.js';
+import { batched } from '../database/batched.js';
 import { sql, when } from '../database/sql.js';
 import { refundsOf } from './refunds.js';
 
@@ -64,6 +65,15 @@ export const selectAppointmentsFor = caller => {
 /** One of the caller's own appointments, with as much about it as their role may see. */
 export const findAppointmentView = (db, caller, id) =>
   db.one(sql`${selectAppointmentsFor(caller)} and a.id = ${id}`);
+
+const listPatientViews = batched(
+  { id: 'uuid', userId: 'uuid' },
+  ({ id, userId }) =>
+    sql`${selectAppointmentsFor({ role: 'patient', id: userId })} and a.id = ${id}`
+);
+
+/** The same for a patient, where many ask at once. */
+export const findPatientView = async (db, ids) => (await listPatientViews(db, ids))[0];
 
 export const isOwnAppointment = (db, caller, id) =>
   db.value(sql`select true from appointments a where a.id = ${id} and ${ownedBy(caller)}`);

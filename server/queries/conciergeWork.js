@@ -20,9 +20,11 @@ const TASKS_IN = {
   mine: openFor,
   queue: queuedFor,
   open: agent => sql`(${openFor(agent)}) or (${queuedFor(agent)})`,
+  // Without `offset 0`, PostgreSQL would read every open task in the country.
   done: ({ id }) => sql`
     t.status = 'done' and t.agent_id = ${id} and not exists (
-      select from concierge_tasks where appointment_id = t.appointment_id and status = 'open')`,
+      select from concierge_tasks where appointment_id = t.appointment_id and status = 'open'
+      offset 0)`,
 };
 
 /** Who, where, when, the phone and the amount, for the visits of some tasks. Nothing medical. */

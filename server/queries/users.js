@@ -20,6 +20,9 @@ export const insertUser = (db, user) =>
 export const updateUser = (db, id, changes) =>
   db.run(sql`update users set ${assignments(changes)} where id = ${id}`);
 
+const lockedUser = id => sql`from users where id = ${id} for no key update`;
+
 /** Makes one account's changes take turns, for limits that span rows. Take it before other locks. */
-export const lockUser = (tx, id) =>
-  tx.one(sql`select * from users where id = ${id} for no key update`);
+export const lockUser = (tx, id) => tx.run(sql`select ${lockedUser(id)}`);
+
+export const lockAndReadUser = (tx, id) => tx.one(sql`select * ${lockedUser(id)}`);

@@ -6,14 +6,14 @@ import {
   listOpenAppointments,
 } from '../../queries/erasure.js';
 import { listOpenOrders } from '../../queries/orders.js';
-import { lockUser } from '../../queries/users.js';
+import { lockAndReadUser } from '../../queries/users.js';
 import { moveAppointment } from '../appointments/moveAppointment.js';
 import { moveOrder } from '../orders/moveOrder.js';
 import { mailAboutDeletion } from './requestDeletion.js';
 
 /** An unpaid teleconsult hold is left to lapse: with no member, a late payment is refunded. */
 const eraseAccount = async (tx, id, at) => {
-  const user = await lockUser(tx, id);
+  const user = await lockAndReadUser(tx, id);
   // Another server erased it first, or the user has just changed their mind.
   if (!user?.deletionRequestedAt || at - user.deletionRequestedAt < DELETION_GRACE) return;
 

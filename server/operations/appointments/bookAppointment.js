@@ -2,7 +2,7 @@ import { MAX_UNPAID_APPOINTMENTS } from '../../../rules/appointments.js';
 import { cashbackFor, priceAfter } from '../../../rules/pricing.js';
 import { found, Problem } from '../../../rules/Problem.js';
 import { TELE_MODES } from '../../../rules/teleconsults.js';
-import { findAppointmentView } from '../../queries/appointmentViews.js';
+import { findPatientView } from '../../queries/appointmentViews.js';
 import { findBookingFacts } from '../../queries/bookings.js';
 import { lockUser } from '../../queries/users.js';
 import { createOnce } from '../createOnce.js';
@@ -26,7 +26,7 @@ const labTerms = ({ partnerId, mrpPaise, discountPct }) => ({
 });
 
 /** `seen` holds whichever of the price and the cash back the user was shown. */
-const book = async (tx, userId, { slotId, memberId, labTestId, ...seen }, at) => {
+const book = async (tx, { id, userId }, { slotId, memberId, labTestId, ...seen }, at) => {
   const slot = await claimSlot(tx, slotId, at);
   if (TELE_MODES.includes(slot.mode)) throw new Problem('slot_needs_payment');
   if ((slot.mode === 'lab') !== Boolean(labTestId)) throw new Problem('lab_test_mismatch');
@@ -40,14 +40,16 @@ const book = async (tx, userId, { slotId, memberId, labTestId, ...seen }, at) =>
   const terms = labTestId ? labTerms(facts) : doctorTerms(facts);
   if (Object.keys(seen).some(name => seen[name] !== terms[name]))
     throw new Problem('terms_changed');
-  return createAppointment(tx, slot, { ...booking, ...terms }, at);
+  return createAppointment(tx, slot, { id, ...booking, ...terms }, at);
 };
 
 /** Books a visit to a doctor or a lab, which is paid for at the desk. */
 export const bookAppointment = async ({ database, clock }, caller, fields) => {
   const id = await database.transaction(async tx => {
     await lockUser(tx, caller.id);
-    return createOnce(tx, caller, () => book(tx, caller.id, fields, clock.now()));
+    return createOnce(tx, caller, newId =>
+      book(tx, { id: newId, userId: caller.id }, fields, clock.now())
+    );
   });
-  return findAppointmentView(database, caller, id);
+  return findPatientView(database, { id, userId: caller.id });
 };

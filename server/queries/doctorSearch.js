@@ -34,13 +34,23 @@ const matching = (filters, now) => {
     ${when(date, sql`and ${nextSlot(filters, now)} is not null`)}`;
 };
 
+/** Lets the trigram indexes narrow a search of the whole country by its first word. */
+const narrowed = ({ patterns: [first] }) =>
+  when(
+    first,
+    sql`and (lower(d.name || ' ' || d.specialty) ~ ${first}
+      or d.partner_id = any(array(select id from partners where lower(name) ~ ${first})))`
+  );
+
 export const findDoctorProfile = (db, id, now) =>
   db.one(sql`select ${profile({}, now)} ${practising()} and d.id = ${id}`);
 
 export const listDoctorsByName = (db, { after, limit, ...filters }, now) =>
   selectPage(
     db,
-    sql`select ${profile(filters, now)} ${practising(filters.mode)} ${matching(filters, now)}`,
+    sql`
+      select ${profile(filters, now)} ${practising(filters.mode)}
+      ${narrowed(filters)} ${matching(filters, now)}`,
     { by: { name: sql`d.name`, id: sql`d.id` }, after, limit }
   );
 
@@ -69,6 +79,10 @@ export const listDoctorsNear = (db, { cityId, origin, after, limit, ...filters }
 
 export const listSpecialties = (db, { mode, cityId }) =>
   db.all(sql`
-    select min(d.specialty) as name, count(*) as doctors ${practising(mode)}
-      ${when(cityId, sql`and p.city_id = ${cityId}`)}
-    group by lower(d.specialty) order by 1`);
+    select min(specialty) as name, sum(doctors) as doctors
+    from (
+      select d.specialty, count(*) as doctors ${practising(mode)}
+        ${when(cityId, sql`and p.city_id = ${cityId}`)}
+      group by 1
+    ) spellings
+    group by lower(specialty) order by 1`);

@@ -1,4 +1,5 @@
 create extension if not exists btree_gist;
+create extension if not exists pg_trgm;
 
 create table doctors (
   id uuid primary key default new_id(),
@@ -17,6 +18,9 @@ create table doctors (
 );
 create index on doctors (partner_id);
 create index on doctors (name, id);
+create index on doctors (specialty) include (partner_id, tele_enabled) where active;
+create index on doctors using gin (lower(name || ' ' || specialty) gin_trgm_ops) with (fastupdate = off);
+create index on partners using gin (lower(name) gin_trgm_ops) with (fastupdate = off);
 
 -- In the tables below, owner_id is a doctor's id or a lab's partner id.
 create table schedules (

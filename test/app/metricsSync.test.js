@@ -99,3 +99,14 @@ test('news from another phone takes one page, and an old deletion is still found
   await act(appStateChanged('active'));
   expect(history()).toEqual(server.rows);
 });
+
+test('an unsent save goes at a sign-out whose own request meets a 401', async () => {
+  const { act, signIn, save, unsentCount } = await start();
+  await save('key');
+  expect(unsentCount()).toBe(1);
+
+  await act(sessionEnded({ expired: true }));
+  await act(sessionEnded({ expired: false }));
+  await signIn('meera');
+  expect(unsentCount()).toBe(0);
+});

@@ -22,17 +22,27 @@ const jpegOfHeic = async heic => {
   return (await running).stdout;
 };
 
+const within = side => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
+
+/** A JPEG shrinks as it is decoded. A PNG cannot, and smoothing it whole would hold many of its lines. */
+const sampled = async png => {
+  const { data, info } = await png
+    .resize({ ...within(2 * THUMBNAIL_SIDE), kernel: 'nearest' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return sharp(data, { raw: info });
+};
+
 const thumbnailOf = async picture => {
-  const image = sharp(picture, { autoOrient: true, failOn: 'error' });
-  const { width, height, isProgressive } = await image.metadata();
+  const image = sharp(picture, { autoOrient: true, failOn: 'error' }).flatten({
+    background: 'white',
+  });
+  const { format, width, height, isProgressive } = await image.metadata();
   if (isProgressive && width * height > MOST_PROGRESSIVE_PIXELS) {
     throw new RangeError('Too many pixels.');
   }
-  return image
-    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
+  const source = format === 'png' ? await sampled(image) : image;
+  return source.resize(within(THUMBNAIL_SIDE)).jpeg().toBuffer();
 };
 
 let workspace;

@@ -7,7 +7,7 @@ import { nextSlotOf } from './nextSlot.js';
 const OFFERS = {
   in_person: sql`p.id is not null`,
   tele: sql`d.tele_enabled`,
-  any: sql`(p.id is not null or d.tele_enabled)`,
+  any: sql`(d.tele_enabled or exists (select from partners where id = d.partner_id and active))`,
 };
 
 /** A doctor whose place is inactive is left with teleconsults, like one who has no place. */

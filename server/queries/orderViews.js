@@ -1,7 +1,7 @@
 import { ORDER_STAGES } from '../../rules/orders.js';
 import { selectPage } from '../database/paging.js';
 import { sql, when } from '../database/sql.js';
-import { PHONE_SPELLINGS } from './mentions.js';
+import { mentions, PHONE_SPELLINGS } from './mentions.js';
 import { isRefillDue } from './refills.js';
 import { refundsOf } from './refunds.js';
 
@@ -33,17 +33,16 @@ const seenBy = ({ role, id, partnerId }) =>
     ? sql`o.partner_id = ${partnerId} and o.placed_at is not null`
     : sql`o.user_id = ${id}`;
 
-/** Every word is somewhere in the order's number, the patient's name, or the customer's name or phone. */
-const matching = words => sql`
+const NUMBER_NAMES_AND_PHONE = sql`
   concat_ws(' ', 'k' || o.number,
     (select name from members where id = o.member_id),
     (select concat_ws(' ', name, ${PHONE_SPELLINGS}) from users where id = o.user_id)
-  ) ilike all (${words.map(word => `%${word}%`)})`;
+  )`;
 
 export const findOrderFor = (db, caller, id) =>
   db.one(sql`select ${COLUMNS} from ${TABLES} where o.id = ${id} and ${seenBy(caller)}`);
 
-/** Newest first. `words` hold only letters and digits. */
+/** Newest first. */
 export const listOrdersFor = (db, caller, { stage, memberId, words, ...page }) =>
   selectPage(
     db,
@@ -51,7 +50,7 @@ export const listOrdersFor = (db, caller, { stage, memberId, words, ...page }) =
       select ${COLUMNS} from ${TABLES} where ${seenBy(caller)}
         ${when(stage, sql`and o.status = any(${ORDER_STAGES[stage]})`)}
         ${when(memberId, sql`and o.member_id = ${memberId}`)}
-        ${when(words.length > 0, sql`and ${matching(words)}`)}`,
+        ${mentions(NUMBER_NAMES_AND_PHONE, words.join(' '))}`,
     { ...page, by: { id: sql`o.id` }, descending: true }
   );
 

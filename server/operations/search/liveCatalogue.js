@@ -47,21 +47,23 @@ export const liveCatalogue = async ({ database, clock }, catalogue) => {
     keep: createKeeper(),
   }));
 
-  const loadShelf = async (partnerId, available) =>
-    packShelf(index, await listShelf(database, catalogue, partnerId, available));
+  const loadShelf = async ({ id }) =>
+    packShelf(index, await listShelf(database, catalogue, id, true));
 
   const loadMarket = async place => {
     const sellers = await listSellers(database, catalogue.sellerType, place);
     for (const seller of sellers) {
-      seller.shelf = await keep(seller.id, seller.revision, () => loadShelf(seller.id, true));
+      seller.shelf = await keep(seller.id, seller.revision, () => loadShelf(seller));
     }
     return createMarket(index, sellers);
   };
 
   return {
     index,
-    shelf: async (partnerId, available) =>
-      itemSetOf(index, [(await loadShelf(partnerId, available)).items]),
+    shelf: async (partnerId, available) => {
+      const lines = await listShelf(database, catalogue, partnerId, available);
+      return itemSetOf(index, [lines.flatMap(([id]) => index.ids.itemOf(id) ?? [])]);
+    },
     market: async cityId => {
       // Licences lapse at midnight, so each day has markets of its own.
       const today = indiaDate(clock.now());

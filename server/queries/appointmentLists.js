@@ -3,7 +3,7 @@ import { before, indiaDate } from '../../rules/time.js';
 import { selectPage } from '../database/paging.js';
 import { sql, when } from '../database/sql.js';
 import { ownedBy, selectAppointmentsFor } from './appointmentViews.js';
-import { mentions, PHONE_SPELLINGS } from './mentions.js';
+import { mentions } from './mentions.js';
 import { onDate } from './onDate.js';
 
 const OPEN = sql`a.status in ('booked', 'confirmed')`;
@@ -11,8 +11,8 @@ const OPEN = sql`a.status in ('booked', 'confirmed')`;
 const upcoming = now => sql`(${OPEN} and a.start >= ${before(now, RUNNING_LATE)})`;
 
 const NAME_AND_PHONES = sql`concat_ws(' ',
-  (select concat_ws(' ', name, ${PHONE_SPELLINGS}) from members where id = a.member_id),
-  (select concat_ws(' ', ${PHONE_SPELLINGS}) from users where id = a.user_id))`;
+  (select concat_ws(' ', name, phone_spellings(phone)) from members where id = a.member_id),
+  (select phone_spellings(phone) from users where id = a.user_id))`;
 
 /** What lies ahead comes soonest first, and history latest first. */
 export const listAppointments = (db, caller, filters, now) => {

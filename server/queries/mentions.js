@@ -8,6 +8,3 @@ export const mentions = (text, q = '') =>
       select from unnest(${q.trim().split(/\s+/)}::text[]) word
       where strpos(lower(${text}), lower(word)) = 0)`
   );
-
-/** A row's phone as it is searched for: with its +91, and with a 0 in place of that. */
-export const PHONE_SPELLINGS = sql`phone || ' ' || replace(phone, '+91', '0')`;

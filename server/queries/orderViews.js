@@ -1,7 +1,7 @@
 import { ORDER_STAGES } from '../../rules/orders.js';
 import { selectPage } from '../database/paging.js';
 import { sql, when } from '../database/sql.js';
-import { mentions, PHONE_SPELLINGS } from './mentions.js';
+import { mentions } from './mentions.js';
 import { isRefillDue } from './refills.js';
 import { refundsOf } from './refunds.js';
 
@@ -33,12 +33,6 @@ const seenBy = ({ role, id, partnerId }) =>
     ? sql`o.partner_id = ${partnerId} and o.placed_at is not null`
     : sql`o.user_id = ${id}`;
 
-const NUMBER_NAMES_AND_PHONE = sql`
-  concat_ws(' ', 'k' || o.number,
-    (select name from members where id = o.member_id),
-    (select concat_ws(' ', name, ${PHONE_SPELLINGS}) from users where id = o.user_id)
-  )`;
-
 export const findOrderFor = (db, caller, id) =>
   db.one(sql`select ${COLUMNS} from ${TABLES} where o.id = ${id} and ${seenBy(caller)}`);
 
@@ -50,7 +44,7 @@ export const listOrdersFor = (db, caller, { stage, memberId, words, ...page }) =
       select ${COLUMNS} from ${TABLES} where ${seenBy(caller)}
         ${when(stage, sql`and o.status = any(${ORDER_STAGES[stage]})`)}
         ${when(memberId, sql`and o.member_id = ${memberId}`)}
-        ${mentions(NUMBER_NAMES_AND_PHONE, words.join(' '))}`,
+        ${mentions(sql`o.search_text`, words.join(' '))}`,
     { ...page, by: { id: sql`o.id` }, descending: true }
   );
 

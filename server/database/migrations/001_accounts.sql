@@ -7,6 +7,10 @@ begin
     || right(gen_random_uuid()::text, 17);
 end $$;
 
+-- A phone as it is searched for: with its +91, and with a 0 in place of that.
+create function phone_spellings(phone text) returns text language sql immutable
+return phone || ' ' || replace(phone, '+91', '0');
+
 create table cities (
   id text primary key,
   name text not null,

@@ -20,6 +20,8 @@ create table orders (
   -- Set on delivery, if a line is monthly.
   refill_at timestamptz,
   refill_noticed boolean not null default false,
+  -- The number, names and phone, kept by the triggers below so that a search reads only this table.
+  search_text text not null,
   created_at timestamptz not null
 );
 create index on orders (user_id, id);
@@ -29,6 +31,26 @@ create index on orders (member_id, id);
 create index on orders (placed_at) where status = 'placed';
 create index on orders (refill_at) where refill_at is not null and not refill_noticed;
 create index on orders (prescription_record_id) where prescription_record_id is not null;
+
+create function describe_order() returns trigger language plpgsql as $$
+begin
+  new.search_text := concat_ws(' ', 'k' || new.number,
+    (select name from members where id = new.member_id),
+    (select concat_ws(' ', name, phone_spellings(phone)) from users where id = new.user_id));
+  return new;
+end $$;
+-- Deleting a member or an account nulls its id here, and so drops its name too.
+create trigger describe before insert or update of user_id, member_id, search_text on orders
+  for each row execute function describe_order();
+
+-- An account is renamed together with its "self", so this covers both names.
+create function describe_orders_again() returns trigger language plpgsql as $$
+begin
+  update orders set search_text = '' where user_id = new.owner_id;
+  return null;
+end $$;
+create trigger describe_orders after update of name on members
+  for each row when (old.name is distinct from new.name) execute function describe_orders_again();
 
 create table order_items (
   order_id uuid references orders,

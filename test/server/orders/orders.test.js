@@ -215,3 +215,19 @@ test('a pharmacy finds an order by its customer’s phone, typed with a leading 
     [id]
   );
 });
+
+test('an order is found by today’s names, and not by a deleted member’s', async () => {
+  const { patient, pharmacy, chemist } = await makeShop(world);
+  const child = { name: 'Diya', relation: 'child', dob: '2015-04-01', sex: 'female' };
+  const { id: memberId } = await patient.post('/members', child);
+  const { number } = await makeOrder(world, patient, pharmacy, { memberId, status: 'delivered' });
+  const matches = (...searches) =>
+    Promise.all(searches.map(async q => (await chemist.get(`/orders?q=${q}`)).items.length));
+
+  await patient.patch(`/members/${memberId}`, { name: 'Tara' });
+  await patient.patch('/me', { name: 'Kamala' });
+  assert.deepEqual(await matches('diya', 'meera', 'tara', 'kamala'), [0, 0, 1, 1]);
+
+  await patient.delete(`/members/${memberId}`);
+  assert.deepEqual(await matches('tara', `K-${number}`), [0, 1]);
+});

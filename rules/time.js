@@ -16,13 +16,10 @@ export const before = (instant, ms) => after(instant, -ms);
 /** Negative once the instant has passed. */
 export const msUntil = (instant, now) => new Date(instant) - new Date(now);
 
-/** A Date whose UTC fields read what a clock in India shows at this instant. */
-export const onIndiaClock = instant => after(instant, INDIA_OFFSET);
-
-export const indiaDate = instant => onIndiaClock(instant).toISOString().slice(0, 10);
+export const indiaDate = instant => after(instant, INDIA_OFFSET).toISOString().slice(0, 10);
 
 /** Minutes since midnight in India. */
-export const indiaMinute = instant => Math.floor((onIndiaClock(instant) % DAY) / MINUTE);
+export const indiaMinute = instant => Math.floor((after(instant, INDIA_OFFSET) % DAY) / MINUTE);
 
 export const indiaInstant = (date, minute = 0) => after(date, minute * MINUTE - INDIA_OFFSET);
 

@@ -1,18 +1,10 @@
-import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
+import { parseISO } from 'date-fns/parseISO';
 
 import { describeProblem } from '../../rules/Problem';
-import {
-  addDays,
-  ageAt,
-  DAY,
-  indiaDate,
-  indiaInstant,
-  msUntil,
-  onIndiaClock,
-} from '../../rules/time';
+import { addDays, ageAt, DAY, indiaDate, msUntil, indiaMinute } from '../../rules/time';
 import { dotted } from '../utilities/dotted';
 import { nameParts } from '../utilities/nameParts';
 
@@ -23,13 +15,15 @@ const NEARBY_DAYS = { yesterday: -1, today: 0, tomorrow: 1 };
 /** Values in a language's words. Every `when` is an instant or a plain date, shown in India time. */
 export const formattersFor = (i18n, language) => {
   const t = i18n.getFixedT(language, 'common');
-  // Not date-fns's time zones, which lean on an Intl that is slow on Hermes.
-  const options = { in: utc, locale: LOCALES[language] };
-  const as = pattern => when => format(onIndiaClock(when), pattern, options);
+  // India's day and minute are handed over as local ones, since date-fns's zones are slow on Hermes.
+  const options = { locale: LOCALES[language] };
+  const as = pattern => when => format(parseISO(indiaDate(when)), pattern, options);
+  const minuteOfDay = minute =>
+    format(new Date(2000, 0, 1, 0, minute), t('patterns.time'), options);
 
   const dayMonthPattern = t('patterns.dayMonth');
   const dayMonth = as(dayMonthPattern);
-  const time = as(t('patterns.time'));
+  const time = when => minuteOfDay(indiaMinute(when));
   const day = as(`EEE ${dayMonthPattern}`);
   const date = as(`${dayMonthPattern} yyyy`);
   const relativeDay = (when, now) => {
@@ -47,7 +41,7 @@ export const formattersFor = (i18n, language) => {
     /** 10:30 am */
     time,
     /** 10:30 am, from minutes since midnight */
-    minuteOfDay: minute => time(indiaInstant('2000-01-01', minute)),
+    minuteOfDay,
     /** Fri 8 Jan */
     day,
     weekday: as('EEE'),

@@ -7,6 +7,12 @@ async function* contentAt(path) {
   yield* createReadStream(path);
 }
 
+/** Not recursive, which would make the store anew if its disk had just gone. */
+const makeSubfolder = path =>
+  mkdir(path).catch(error => {
+    if (error.code !== 'EEXIST') throw error;
+  });
+
 /** Files in a folder, spread over subfolders by the first two characters of their names. */
 export const createFolderStore = ({ filesDir }) => {
   mkdirSync(filesDir, { recursive: true, mode: 0o700 });
@@ -20,7 +26,7 @@ export const createFolderStore = ({ filesDir }) => {
   return {
     put: async (name, { content }) => {
       const path = await pathOf(name);
-      await mkdir(dirname(path), { recursive: true });
+      await makeSubfolder(dirname(path));
       await writeFile(path, content, { mode: 0o600, flush: true });
     },
     get: async name => {

@@ -140,8 +140,6 @@ test('acceptance check 6: 90 minutes before an appointment its cancel button is 
     await meera.tap('Back');
     await meera.doesNotSee('Cancel visit');
     await meera.sees(/^Confirmed$/);
-    // With no server to ask, the app goes by the phone's clock.
-    await meera.page.clock.setSystemTime(world.clock.now());
     await meera.setOffline(true);
     await meera.restart();
     await meera.sees('Saved copy');

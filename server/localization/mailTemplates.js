@@ -1,7 +1,7 @@
 import { fillTemplate } from './fillTemplate.js';
 
 /** A subject, then paragraphs. */
-export const MAIL_TEMPLATES = {
+const MAIL_TEMPLATES = {
   email_code: {
     en: [
       'Confirm your e-mail for Kushal',

@@ -37,7 +37,7 @@ export const makePartner = (world, fields) =>
   });
 
 /** A signed-in user, who is also an API client: `await user.get('/me')`. */
-export const makeUser = async (world, fields) => {
+const makeUser = async (world, fields) => {
   const user = await insertRow(world, 'users', {
     phone: newPhone(),
     name: 'Suma Kodlekar',

@@ -26,7 +26,7 @@ const checkPatient = async (tx, caller, { memberId, prescriptionRecordId }) => {
 };
 
 /** Writes an unpaid order and its charge at the server's prices, and gives its id. */
-export const openOrder = async (tx, caller, wanted, at) => {
+const openOrder = async (tx, caller, wanted, at) => {
   const { partnerId, memberId, address, prescriptionRecordId, useWallet } = wanted;
   await checkPatient(tx, caller, wanted);
 

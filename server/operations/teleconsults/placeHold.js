@@ -26,7 +26,7 @@ const feeFor = async (tx, slot, { memberId, mode, pricePaise }) => {
 };
 
 /** Claims `slotId`, or a slot starting now with `doctorId`, and opens its charge. Gives the hold's id. */
-export const openHold = async (tx, userId, wanted, at) => {
+const openHold = async (tx, userId, wanted, at) => {
   const { slotId, doctorId, memberId, reason, useWallet } = wanted;
   found(await findMember(tx, userId, memberId));
   const slot = await (slotId ? claimSlot(tx, slotId, at) : claimInstantSlot(tx, doctorId, at));

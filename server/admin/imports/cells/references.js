@@ -5,7 +5,7 @@ import { refuse } from '../../Refusal.js';
 import { code, plain } from './text.js';
 
 /** The city with this id or else this name, if there is one. */
-export const matchCity = (cities, cell) => {
+const matchCity = (cities, cell) => {
   const byId = cities.find(({ id }) => id.toLowerCase() === cell.toLowerCase());
   const byName = cities.filter(({ name }) => plain(name) === plain(cell));
   if (byId || byName.length < 2) return byId ?? byName[0];
